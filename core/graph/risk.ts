@@ -1,0 +1,15 @@
+/** Index into `riskBandsM`: calm, quiet, moderate, busy, very busy. */
+export type RiskBand = 0 | 1 | 2 | 3 | 4;
+
+export const RISK_BANDS = [0, 1, 2, 3, 4] as const;
+
+/** The lowest band that counts as a busy road (risk of 0.6 or more). */
+export const BUSY_RISK_BAND: RiskBand = 3;
+
+/** A band includes its lower edge. */
+export function getRiskBand(risk: number): RiskBand {
+  if (risk >= 0.8) return 4;
+  if (risk >= 0.6) return 3;
+  if (risk >= 0.4) return 2;
+  return risk >= 0.2 ? 1 : 0;
+}

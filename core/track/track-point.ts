@@ -1,0 +1,7 @@
+export interface TrackPoint {
+  lat: number;
+  lng: number;
+  /** Epoch milliseconds. */
+  t: number;
+  elev?: number;
+}
