@@ -1,0 +1,25 @@
+-- Up Migration
+CREATE TABLE users (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  email text NOT NULL UNIQUE,
+  display_name text NOT NULL,
+  -- No foreign key: the choice outlives a re-import of the region.
+  neighbourhood_id text,
+  role text NOT NULL DEFAULT 'rider' CHECK (role IN ('rider', 'moderator')),
+  plan text NOT NULL DEFAULT 'free' CHECK (plan IN ('free', 'plus')),
+  xp integer NOT NULL DEFAULT 0,
+  streak_days integer NOT NULL DEFAULT 0,
+  last_ride_date date,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE TABLE sessions (
+  token_hash bytea PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE INDEX sessions_user_id ON sessions (user_id);
+
+-- Down Migration
+DROP TABLE sessions, users;

@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+
+import { SessionsRepository } from './sessions.repository.ts';
+import { SessionsService } from './sessions.service.ts';
+
+@Module({ providers: [SessionsRepository, SessionsService], exports: [SessionsService] })
+export class AuthModule {}

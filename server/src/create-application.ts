@@ -1,0 +1,33 @@
+import type { DynamicModule, NestApplicationOptions } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import helmet from 'helmet';
+
+import { ApiErrorFilter } from './common/api-error.filter.ts';
+import { createValidationPipe } from './common/validation-pipe.ts';
+
+const BODY_LIMIT = '100kb';
+const TRIP_BODY_LIMIT = '6mb';
+
+/** Builds the HTTP application that production, development and the tests all run. */
+export async function createApplication(
+  rootModule: DynamicModule,
+  options: NestApplicationOptions,
+): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(rootModule, {
+    bodyParser: false,
+    abortOnError: false,
+    ...options,
+  });
+  app.use(helmet());
+  app.use(compression());
+  app.useBodyParser('json', {
+    limit: TRIP_BODY_LIMIT,
+    type: (request) => request.method === 'PUT' && request.url?.startsWith('/v1/trips/'),
+  });
+  app.useBodyParser('json', { limit: BODY_LIMIT });
+  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalFilters(new ApiErrorFilter());
+  return app;
+}
