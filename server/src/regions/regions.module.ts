@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { RegionsController } from './regions.controller.ts';
+import { RegionsRepository } from './regions.repository.ts';
+import { RegionsService } from './regions.service.ts';
+
+@Module({
+  controllers: [RegionsController],
+  providers: [RegionsService, RegionsRepository],
+  exports: [RegionsService],
+})
 export class RegionsModule {}

@@ -1,0 +1,94 @@
+import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+
+import { containsPoint } from '../../../core/geo/bounding-box.ts';
+import { measureDistanceM } from '../../../core/geo/distance.ts';
+import type { LatLng } from '../../../core/geo/lat-lng.ts';
+import { DatabaseListener } from '../database/database-listener.ts';
+import type { RegionDto } from './dto/region.dto.ts';
+import { REGIONS_CHANNEL, RegionsRepository } from './regions.repository.ts';
+
+/** Returns the decoded artifact of a region that `RegionsService` returned. */
+export type ArtifactGetter<Artifact> = (region: RegionDto) => Artifact;
+
+/** Keeps every region and its decoded artifacts in memory, and swaps them after an import. */
+@Injectable()
+export class RegionsService implements OnModuleInit, OnModuleDestroy {
+  private readonly logger = new Logger(RegionsService.name);
+  private readonly artifactLoaders: ((region: RegionDto) => Promise<void>)[] = [];
+  private regions: RegionDto[] = [];
+  private pendingReload: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly repository: RegionsRepository,
+    private readonly listener: DatabaseListener,
+  ) {}
+
+  async onModuleInit(): Promise<void> {
+    const reload = (): Promise<void> => this.reloadRegions();
+    await this.listener.subscribe(REGIONS_CHANNEL, { onNotification: reload, onReconnect: reload });
+    await reload();
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await this.pendingReload;
+  }
+
+  listRegions(): RegionDto[] {
+    return this.regions;
+  }
+
+  /** Of the regions that contain every point, returns the one centred nearest to the first. */
+  findRegionAt(point: LatLng, ...otherPoints: LatLng[]): RegionDto | undefined {
+    return this.regions
+      .filter(({ bbox }) => [point, ...otherPoints].every((each) => containsPoint(bbox, each)))
+      .sort((a, b) => measureDistanceM(a.center, point) - measureDistanceM(b.center, point))
+      .at(0);
+  }
+
+  /**
+   * Decodes the artifact `kind` of every region before the region is served. Call it in a
+   * constructor. A request that holds a replaced region keeps that region's artifacts.
+   */
+  registerArtifact<Artifact extends object>(
+    kind: string,
+    decode: (bytes: Uint8Array) => Artifact,
+  ): ArtifactGetter<Artifact> {
+    const artifacts = new WeakMap<RegionDto, Artifact>();
+    this.artifactLoaders.push(async (region) => {
+      artifacts.set(region, decode(await this.repository.readArtifact(region.id, kind)));
+    });
+    return (region) => {
+      const artifact = artifacts.get(region);
+      if (!artifact) throw new Error(`Artifact ${kind} of region ${region.id} is not loaded`);
+      return artifact;
+    };
+  }
+
+  /** Loads the imports that this instance has not seen. Concurrent calls run in order. */
+  reloadRegions(): Promise<void> {
+    const reload = this.pendingReload.then(() => this.loadChangedRegions());
+    this.pendingReload = Promise.allSettled([reload]);
+    return reload;
+  }
+
+  private async loadChangedRegions(): Promise<void> {
+    const regions: (RegionDto | undefined)[] = [];
+    for (const stored of await this.repository.listRegions()) {
+      const current = this.regions.find(({ id }) => id === stored.id);
+      const isCurrent = current?.importId === stored.importId;
+      regions.push(!isCurrent && (await this.loadArtifacts(stored)) ? stored : current);
+    }
+    this.regions = regions.filter((region) => region !== undefined);
+  }
+
+  /** Returns false on failure, so that one unreadable region does not stop the others. */
+  private async loadArtifacts(region: RegionDto): Promise<boolean> {
+    try {
+      for (const loadArtifact of this.artifactLoaders) await loadArtifact(region);
+      return true;
+    } catch (error) {
+      this.logger.error(`Region ${region.id} failed to load; import it again. ${String(error)}`);
+      return false;
+    }
+  }
+}
