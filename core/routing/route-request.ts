@@ -7,6 +7,8 @@ export const BIKE_TYPES = ['city', 'ebike', 'cargo'] as const;
 export type BikeType = (typeof BIKE_TYPES)[number];
 
 export const MAX_STOP_COUNT = 5;
+export const MAX_AVOIDED_STRETCH_COUNT = 20;
+export const MAX_AVOIDED_POINT_COUNT = 1_000;
 
 /** A part of an earlier route's polyline. Coordinates stay valid across imports and packs. */
 export interface AvoidedStretch {

@@ -1,0 +1,105 @@
+import { measureBearing, measureTurnAngle } from '../../geo/distance.ts';
+import { getPointAtOffset, type MeasuredPolyline } from '../../geo/polyline.ts';
+import { getWayKind, isRoundabout } from '../../graph/segments.ts';
+import type { StreetGraph } from '../../graph/street-graph.ts';
+import type { Maneuver } from '../route.ts';
+import { classifyAngle, classifyJunction, hasRoundaboutExit } from './junctions.ts';
+import type { RouteSection } from './route-path.ts';
+
+/** To a rider, turns that are closer together than this are one junction. */
+const MAX_MERGE_GAP_M = 15;
+
+/** The direction before and after a junction is taken over this distance. */
+const DIRECTION_DISTANCE_M = 15;
+
+/** A maneuver at the start of a section. */
+export interface Turn {
+  sectionIndex: number;
+  /** The first section after the maneuver is complete. */
+  exitSectionIndex: number;
+  maneuver: Maneuver;
+  exitNumber?: number;
+}
+
+/** Returns the junctions of one leg at which a rider needs an instruction. */
+export function findTurns(
+  graph: StreetGraph,
+  line: MeasuredPolyline,
+  sections: readonly RouteSection[],
+): Turn[] {
+  const groups: Turn[][] = [];
+  for (const turn of listJunctionTurns(graph, sections)) {
+    const previous = groups.at(-1)?.at(-1);
+    const isSameJunction =
+      previous !== undefined &&
+      ![previous.maneuver, turn.maneuver].includes('roundabout') &&
+      sections[turn.sectionIndex].startM - sections[previous.sectionIndex].startM < MAX_MERGE_GAP_M;
+    if (isSameJunction) groups[groups.length - 1].push(turn);
+    else groups.push([turn]);
+  }
+  return groups.flatMap((group) => mergeTurns(line, sections, group) ?? []);
+}
+
+function listJunctionTurns(graph: StreetGraph, sections: readonly RouteSection[]): Turn[] {
+  const isFerry = (index: number): boolean =>
+    getWayKind(graph, sections[index].segment) === 'ferry';
+  const turns: Turn[] = [];
+  for (let index = 1; index < sections.length; index++) {
+    const roundabout = findRoundaboutTurn(graph, sections, index);
+    if (roundabout) {
+      turns.push(roundabout);
+      index = roundabout.exitSectionIndex;
+      continue;
+    }
+    const maneuver =
+      classifyJunction(
+        graph,
+        sections[index - 1].directedSegment,
+        sections[index].directedSegment,
+      ) ?? (isFerry(index) === isFerry(index - 1) ? undefined : 'continue');
+    if (maneuver) turns.push({ sectionIndex: index, exitSectionIndex: index, maneuver });
+  }
+  return turns;
+}
+
+/** Returns the turn through a roundabout that the leg enters at `sectionIndex` and later leaves. */
+function findRoundaboutTurn(
+  graph: StreetGraph,
+  sections: readonly RouteSection[],
+  sectionIndex: number,
+): Turn | undefined {
+  const isOnRoundabout = (index: number): boolean => isRoundabout(graph, sections[index].segment);
+  if (!isOnRoundabout(sectionIndex) || isOnRoundabout(sectionIndex - 1)) return undefined;
+
+  let exitNumber = 1;
+  for (let index = sectionIndex + 1; index < sections.length; index++) {
+    if (!isOnRoundabout(index)) {
+      return { sectionIndex, exitSectionIndex: index, maneuver: 'roundabout', exitNumber };
+    }
+    if (hasRoundaboutExit(graph, sections[index - 1].directedSegment)) exitNumber++;
+  }
+  return undefined;
+}
+
+/** Replaces the turns of one junction with their net effect, which a short jog does not have. */
+function mergeTurns(
+  line: MeasuredPolyline,
+  sections: readonly RouteSection[],
+  group: readonly Turn[],
+): Turn | undefined {
+  const [first] = group;
+  if (group.length === 1) return first;
+  const { exitSectionIndex } = group[group.length - 1];
+  const getBearing = (startM: number): number =>
+    measureBearing(
+      getPointAtOffset(line, startM),
+      getPointAtOffset(line, startM + DIRECTION_DISTANCE_M),
+    );
+  const maneuver = classifyAngle(
+    measureTurnAngle(
+      getBearing(sections[first.sectionIndex].startM - DIRECTION_DISTANCE_M),
+      getBearing(sections[exitSectionIndex].startM),
+    ),
+  );
+  return maneuver === 'continue' ? undefined : { ...first, exitSectionIndex, maneuver };
+}
