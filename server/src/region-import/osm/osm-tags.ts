@@ -10,13 +10,14 @@ function combineKeys<const Prefix extends string, const Suffix extends string>(
   return prefixes.flatMap((prefix) => suffixes.map((suffix) => `${prefix}${suffix}` as const));
 }
 
-/** The reader discards every other key, which halves the memory that a city needs. */
+/** The reader discards every other key, to save memory. */
 export const OSM_TAG_KEYS = [
   ...MAP_TAG_KEYS,
   ...combineKeys(['access', 'vehicle', 'bicycle', 'maxspeed', 'lanes'], DIRECTIONS),
   ...combineKeys(combineKeys(['cycleway'], SIDES), ['', ':oneway']),
-  ...combineKeys(['parking', 'parking:lane'], SIDES),
-  ...combineKeys(['oneway', 'restriction', 'ramp'], ['', ':bicycle']),
+  ...combineKeys(combineKeys(['parking'], SIDES), ['', ':orientation']),
+  ...combineKeys(['parking:lane'], SIDES),
+  ...combineKeys(['oneway', 'restriction'], ['', ':bicycle']),
   'admin_level',
   'area',
   'barrier',
@@ -29,31 +30,32 @@ export const OSM_TAG_KEYS = [
   'crossing:signals',
   'cyclestreet',
   'cycleway:surface',
-  'diameter_crown',
+  'drinking_water',
   'duration',
   'embedded_rails',
   'except',
   'fee',
   'foot',
-  'footway',
   'highway',
   'indoor',
   'junction',
-  'layer',
-  'level',
   'lit',
   'locked',
+  'maxspeed:type',
   'motor_vehicle',
+  'motorroad',
   'opening_hours',
   'ref',
   'route',
   'sac_scale',
   'service',
-  'station',
+  'service:bicycle:repair',
   'surface',
   'tracktype',
+  'traffic_signals:direction',
   'tunnel',
   'type',
+  'zone:maxspeed',
 ] as const;
 
 export type OsmTagKey = (typeof OSM_TAG_KEYS)[number];

@@ -1,0 +1,105 @@
+import type { DirectedSegment } from '../../../../core/graph/street-network.ts';
+import type { OsmRestriction } from '../osm/osm-extract.ts';
+import type { DraftSegment } from './draft-segment.ts';
+
+/** One open direction of a segment. */
+interface Move extends DirectedSegment {
+  startNode: number;
+  endNode: number;
+  startWayId: number;
+  endWayId: number;
+  isPushed: boolean;
+}
+
+type ExitLookup = (arrival: Move) => Move[];
+
+/** Returns the sequences of segments that the restrictions forbid to bicycles. */
+export function resolveRestrictions(
+  restrictions: OsmRestriction[],
+  segments: DraftSegment[],
+): DirectedSegment[][] {
+  const moves = segments.flatMap(listMoves);
+  const movesByEndWayId = groupMoves(moves, 'endWayId');
+  const movesByStartNode = groupMoves(moves, 'startNode');
+  const getExits: ExitLookup = ({ endNode }) => movesByStartNode.get(endNode) ?? [];
+
+  return restrictions
+    .flatMap((restriction) => {
+      const rule = getBicycleRule(restriction);
+      const paths = restriction.fromWayIds
+        .flatMap((wayId) => movesByEndWayId.get(wayId) ?? [])
+        .flatMap((arrival) => completePaths([arrival], restriction, getExits))
+        .filter((path) => isNamedTurn(path, rule));
+      if (rule.startsWith('only_')) return listDeviations(paths, getExits);
+      return rule.startsWith('no_') ? paths : [];
+    })
+    .map((path) => path.map(({ segmentIndex, isForward }) => ({ segmentIndex, isForward })));
+}
+
+/** Returns a value such as `no_left_turn`, or an empty string when bicycles are exempt. */
+function getBicycleRule({ tags }: OsmRestriction): string {
+  if (tags['restriction:bicycle']) return tags['restriction:bicycle'];
+  const isExempt =
+    tags.except?.split(';').some((vehicle) => vehicle.trim() === 'bicycle') ||
+    (tags.type !== 'restriction' && tags.type !== 'restriction:bicycle') ||
+    tags.restriction?.endsWith('_on_red');
+  return isExempt ? '' : (tags.restriction ?? '');
+}
+
+function listMoves(segment: DraftSegment, segmentIndex: number): Move[] {
+  const { fromNode, toNode, firstWayId, lastWayId, forward, backward } = segment;
+  return [true, false].flatMap((isForward) => {
+    const attributes = isForward ? forward : backward;
+    if (!attributes) return [];
+    return {
+      segmentIndex,
+      isForward,
+      startNode: isForward ? fromNode : toNode,
+      endNode: isForward ? toNode : fromNode,
+      startWayId: isForward ? firstWayId : lastWayId,
+      endWayId: isForward ? lastWayId : firstWayId,
+      isPushed: attributes.isPushed,
+    };
+  });
+}
+
+function groupMoves(moves: Move[], key: 'startNode' | 'endWayId'): Map<number, Move[]> {
+  const groups = new Map<number, Move[]>();
+  for (const move of moves) groups.set(move[key], groups.get(move[key])?.concat(move) ?? [move]);
+  return groups;
+}
+
+/** Extends `path` through the restriction's via node or via ways onto its `to` way. */
+function completePaths(path: Move[], restriction: OsmRestriction, getExits: ExitLookup): Move[][] {
+  const { viaNodeIndex, viaWayIds, toWayIds } = restriction;
+  const last = path[path.length - 1];
+  const hasPassedVia =
+    viaWayIds.length === 0
+      ? last.endNode === viaNodeIndex
+      : viaWayIds.every((wayId) => path.some((move) => move.endWayId === wayId));
+
+  return getExits(last).flatMap((exit) => {
+    if (hasPassedVia && toWayIds.includes(exit.startWayId)) return [[...path, exit]];
+    const isNextViaSegment =
+      viaWayIds.includes(exit.startWayId) &&
+      path.every(({ segmentIndex }) => segmentIndex !== exit.segmentIndex);
+    return isNextViaSegment ? completePaths([...path, exit], restriction, getExits) : [];
+  });
+}
+
+/** Where `from` and `to` are one way that continues past the via node, the rule tells which is meant. */
+function isNamedTurn([arrival, exit]: Move[], rule: string): boolean {
+  if (arrival.endWayId !== exit.startWayId) return true;
+  return rule.endsWith('u_turn') === (arrival.segmentIndex === exit.segmentIndex);
+}
+
+/** Returns every way to leave the mandatory paths, other than by pushing the bike. */
+function listDeviations(paths: Move[][], getExits: ExitLookup): Move[][] {
+  return paths.flatMap((path) =>
+    path.slice(0, -1).flatMap((move, index) =>
+      getExits(move)
+        .filter((exit) => !exit.isPushed && paths.every((other) => other[index + 1] !== exit))
+        .map((exit) => [...path.slice(0, index + 1), exit]),
+    ),
+  );
+}
