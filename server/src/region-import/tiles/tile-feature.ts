@@ -1,0 +1,51 @@
+import type { Geometry } from 'geojson';
+
+import { computeBoundingBox, type BoundingBox } from '../../../../core/geo/bounding-box.ts';
+import { getPoints, getPositions, type NodeCoordinates } from '../osm/osm-extract.ts';
+
+export type TileLayer = 'water' | 'waterway' | 'park' | 'building' | 'railway' | 'street' | 'place';
+
+export interface FeatureClassification {
+  layer: TileLayer;
+  minZoom: number;
+  class?: string;
+  name?: string;
+}
+
+export interface TileFeature {
+  classification: FeatureClassification;
+  bbox: BoundingBox;
+  /** Built on demand, because a city's geometry as GeoJSON takes hundreds of megabytes. */
+  getGeometry: () => Geometry;
+}
+
+export function createLineFeature(
+  classification: FeatureClassification,
+  coordinates: NodeCoordinates,
+  nodeIndexes: number[],
+): TileFeature {
+  return {
+    classification,
+    bbox: computeBoundingBox(getPoints(coordinates, nodeIndexes)),
+    getGeometry: () => ({
+      type: 'LineString',
+      coordinates: getPositions(coordinates, nodeIndexes),
+    }),
+  };
+}
+
+/** `rings` is the outer ring followed by its holes. */
+export function createPolygonFeature(
+  classification: FeatureClassification,
+  coordinates: NodeCoordinates,
+  rings: number[][],
+): TileFeature {
+  return {
+    classification,
+    bbox: computeBoundingBox(getPoints(coordinates, rings[0])),
+    getGeometry: () => ({
+      type: 'Polygon',
+      coordinates: rings.map((ring) => getPositions(coordinates, ring)),
+    }),
+  };
+}
