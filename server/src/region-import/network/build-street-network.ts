@@ -11,7 +11,7 @@ import { applyGreenery } from '../surroundings/greenery.ts';
 import { applyRoadside } from '../surroundings/roadside.ts';
 import type { Country } from '../tags/country.ts';
 import { chainLinks } from './chain-links.ts';
-import { createDraftSegment, listRiddenAttributes, type DraftSegment } from './draft-segment.ts';
+import { createDraftSegment, type DraftSegment } from './draft-segment.ts';
 import { selectLinks } from './select-links.ts';
 import { splitWays } from './split-ways.ts';
 import { TrafficSignals } from './traffic-signals.ts';
@@ -56,7 +56,6 @@ export function buildStreetNetwork(
     addDescentRisk(segments);
   }
   if (crashSites) addCrashRisk(segments, crashSites);
-  roundRisks(segments);
   const { hasTreeCover } = applyGreenery(segments, extract);
 
   // Restrictions refer to the extract's nodes, so they are resolved before the renumbering.
@@ -69,13 +68,6 @@ export function buildStreetNetwork(
     hasTreeCover,
     drivingSide: country.drivingSide,
   };
-}
-
-/** Removes floating-point error, which would put 0.7 - 0.1 in the band below 0.6. */
-function roundRisks(segments: DraftSegment[]): void {
-  for (const attributes of segments.flatMap(listRiddenAttributes)) {
-    attributes.risk = Math.round(attributes.risk * 100) / 100;
-  }
 }
 
 /** Numbers the nodes from 0 without gaps and returns their count. */
