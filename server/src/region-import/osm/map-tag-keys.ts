@@ -21,7 +21,7 @@ export const MAP_TAG_KEYS = [
   'aeroway',
   'amenity',
   'building',
-  'historic',
+  'footway',
   'landuse',
   'leisure',
   'location',

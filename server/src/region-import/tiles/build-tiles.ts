@@ -17,6 +17,11 @@ import type { OsmExtract } from '../osm/osm-extract.ts';
 import { collectFeatures } from './collect-features.ts';
 import type { TileFeature } from './tile-feature.ts';
 
+export interface LabelledTile extends Tile {
+  /** The names in the tile, which determine the glyphs that drawing it needs. */
+  labelText: string;
+}
+
 /** One unit is one pixel at zoom 18. The other lengths here are in these units too. */
 const EXTENT = 8192;
 const BUFFER = 128;
@@ -26,14 +31,16 @@ const DETAIL_TOLERANCE = 1;
 const MIN_STREET_NAME_ZOOM = 12;
 
 /** Returns the non-empty vector tiles that intersect `bbox`, for every zoom level. */
-export function buildTiles(extract: OsmExtract, bbox: BoundingBox): Tile[] {
+export function buildTiles(extract: OsmExtract, bbox: BoundingBox): LabelledTile[] {
   const features = collectFeatures(extract, bbox);
-  const tiles: Tile[] = [];
+  const tiles: LabelledTile[] = [];
   for (let z = MIN_TILE_ZOOM; z <= MAX_TILE_ZOOM; z++) {
     const visibleFeatures = features.filter((feature) => isVisible(feature, z));
     for (const tile of assignToTiles(visibleFeatures, bbox, z)) {
       const bytes = encodeTile(tile.features, tile.coordinates);
-      if (bytes.length > 0) tiles.push({ ...tile.coordinates, data: gzipSync(bytes) });
+      if (bytes.length === 0) continue;
+      const labelText = tile.features.map(({ classification }) => classification.name).join('');
+      tiles.push({ ...tile.coordinates, data: gzipSync(bytes), labelText });
     }
   }
   return tiles;
