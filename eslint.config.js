@@ -26,11 +26,16 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['dev/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 
   // Import boundaries
   { files: ['core/**'], rules: restrictPaths('core', ['src', 'server', 'dev', 'test', 'e2e']) },

@@ -1,0 +1,28 @@
+import './text-input-shim.ts';
+
+import { delMany, get, keys, update } from 'idb-keyval';
+
+import { showToast } from '../../src/components/feedback/show-toast.ts';
+import type { AppServices } from '../../src/services/app-services.ts';
+import { createConnectivity } from '../../src/services/connectivity/connectivity.ts';
+import { createFakeFileStorage } from '../../test/fakes/fake-file-storage.ts';
+import { fakeTokenStorage } from '../../test/fakes/fake-token-storage.ts';
+import { BrowserMapView } from './map/BrowserMapView.tsx';
+
+/** Stand-ins for what a browser lacks. The `api` query parameter selects another server. */
+export function createServices(): AppServices {
+  const apiBaseUrl =
+    new URLSearchParams(location.search).get('api') ??
+    `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`;
+
+  return {
+    apiBaseUrl,
+    fetch: (url, init) => fetch(url, init),
+    connectivity: createConnectivity(),
+    files: createFakeFileStorage({ get, update, delMany, keys }),
+    tokenStorage: fakeTokenStorage,
+    MapView: BrowserMapView,
+    openSystemSettings: async () =>
+      showToast('On a phone, this opens the system settings.', 'info'),
+  };
+}

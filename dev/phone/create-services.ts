@@ -1,0 +1,10 @@
+import Constants from 'expo-constants';
+
+import type { AppServices } from '../../src/services/app-services.ts';
+import { createDeviceServices } from '../../src/services/create-device-services.ts';
+
+/** The device's services, against the development server on the machine that serves the bundle. */
+export function createServices(): AppServices {
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  return createDeviceServices(`http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`);
+}

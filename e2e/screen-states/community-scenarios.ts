@@ -1,0 +1,3 @@
+import type { ScreenScenarios } from './screen-scenario.ts';
+
+export const communityScenarios: ScreenScenarios = {};

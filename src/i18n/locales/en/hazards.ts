@@ -1,0 +1,3 @@
+export const hazards = {};
+
+export const hazardsErrors = {};

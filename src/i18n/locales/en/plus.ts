@@ -1,0 +1,3 @@
+export const plus = {};
+
+export const plusErrors = {};

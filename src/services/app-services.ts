@@ -1,0 +1,15 @@
+import type { Connectivity } from './connectivity/connectivity.ts';
+import type { FileStorage } from './files/file-storage.ts';
+import type { MapAdapter } from './map/map-adapter.ts';
+import type { TokenStorage } from './token-storage/token-storage.ts';
+
+/** The capabilities that an entry point hands to the app. */
+export interface AppServices {
+  apiBaseUrl: string;
+  fetch: (url: string, init?: RequestInit) => Promise<Response>;
+  connectivity: Connectivity;
+  files: FileStorage;
+  tokenStorage: TokenStorage;
+  MapView: MapAdapter;
+  openSystemSettings: () => Promise<void>;
+}

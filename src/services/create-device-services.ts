@@ -1,0 +1,19 @@
+import { Linking } from 'react-native';
+
+import type { AppServices } from './app-services.ts';
+import { createDeviceConnectivity } from './connectivity/device-connectivity.ts';
+import { deviceFileStorage } from './files/device-file-storage.ts';
+import { DeviceMapView } from './map/DeviceMapView.tsx';
+import { deviceTokenStorage } from './token-storage/device-token-storage.ts';
+
+export function createDeviceServices(apiBaseUrl: string): AppServices {
+  return {
+    apiBaseUrl,
+    fetch: (url, init) => fetch(url, init),
+    connectivity: createDeviceConnectivity(),
+    files: deviceFileStorage,
+    tokenStorage: deviceTokenStorage,
+    MapView: DeviceMapView,
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}

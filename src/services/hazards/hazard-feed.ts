@@ -1,0 +1,16 @@
+import type { RuntimeBase, RuntimeProcess } from '../../runtime/runtime-base.ts';
+import type { SessionManager } from '../session/session-manager.ts';
+import type { WriteQueue } from '../../api/write-queue/write-queue.ts';
+
+interface Dependencies extends RuntimeBase {
+  session: SessionManager;
+  writeQueue: WriteQueue;
+}
+
+export class HazardFeed implements RuntimeProcess {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  async start(): Promise<void> {}
+
+  stop(): void {}
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const writeQueueSlice = createSlice({ name: 'writeQueue', initialState: {}, reducers: {} });

@@ -1,0 +1,29 @@
+import type { AppServices } from '../src/services/app-services.ts';
+import {
+  createConnectivity,
+  type SettableConnectivity,
+} from '../src/services/connectivity/connectivity.ts';
+import { createFakeFileStorage, createMemoryByteStore } from './fakes/fake-file-storage.ts';
+import { fakeTokenStorage } from './fakes/fake-token-storage.ts';
+import { FakeMapView } from './fakes/FakeMapView.tsx';
+import type { InMemoryServer } from './server/in-memory-server.ts';
+
+export interface TestServices extends AppServices {
+  connectivity: SettableConnectivity;
+}
+
+export function createTestServices(server: InMemoryServer): TestServices {
+  const connectivity = createConnectivity();
+  return {
+    apiBaseUrl: 'https://api.test',
+    fetch: async (url, init) => {
+      if (!connectivity.isOnline()) throw new TypeError('Network request failed');
+      return server.router.fetch(url, init);
+    },
+    connectivity,
+    files: createFakeFileStorage(createMemoryByteStore()),
+    tokenStorage: fakeTokenStorage,
+    MapView: FakeMapView,
+    openSystemSettings: jest.fn(() => Promise.resolve()),
+  };
+}

@@ -1,0 +1,9 @@
+import type { AccountsApi } from './accounts-api.ts';
+import type { RequestRouter } from './request-router.ts';
+
+export class HazardsApi {
+  constructor(
+    readonly router: RequestRouter,
+    readonly accounts: AccountsApi,
+  ) {}
+}

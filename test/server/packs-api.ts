@@ -1,0 +1,5 @@
+import type { RequestRouter } from './request-router.ts';
+
+export class PacksApi {
+  constructor(readonly router: RequestRouter) {}
+}

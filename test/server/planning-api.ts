@@ -1,0 +1,5 @@
+import type { RequestRouter } from './request-router.ts';
+
+export class PlanningApi {
+  constructor(readonly router: RequestRouter) {}
+}

@@ -1,0 +1,5 @@
+import type { RequestRouter } from './request-router.ts';
+
+export class WeatherApi {
+  constructor(readonly router: RequestRouter) {}
+}
