@@ -1,3 +1,4 @@
+import type { RiskReason } from './risk-reason.ts';
 import {
   ACCESS,
   BEARING_STEP_COUNT,
@@ -75,6 +76,13 @@ export function getWayKind(graph: SegmentColumns, segment: number): WayKind {
 
 export function getStreetName(graph: StreetGraph, segment: number): string | undefined {
   return graph.metadata.names[graph.segmentNames[segment]] || undefined;
+}
+
+export function getStoredReasons(
+  graph: StreetGraph,
+  directedSegment: number,
+): readonly RiskReason[] {
+  return graph.metadata.reasonSets[graph.directedReasonSets[directedSegment]];
 }
 
 export function getEndNode(graph: SegmentColumns, directedSegment: number): number {

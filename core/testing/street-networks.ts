@@ -4,6 +4,7 @@ import { buildStreetGraph } from '../graph/build-street-graph.ts';
 import type { StreetGraph } from '../graph/street-graph.ts';
 import type { DirectedAttributes, NetworkSegment, StreetNetwork } from '../graph/street-network.ts';
 import type { RouteRequest } from '../routing/route-request.ts';
+import type { Route } from '../routing/route.ts';
 import { Router } from '../routing/router.ts';
 
 const GRID_ORIGIN: LatLng = { lat: 52.5, lng: 13.4 };
@@ -102,4 +103,16 @@ export function createGridRequest(path: string, options: Partial<RouteRequest> =
     avoidUnpaved: false,
     ...options,
   };
+}
+
+/** Plans from the start of the first street to the end of the last. */
+export function planTestRoute(
+  streets: readonly TestStreet[],
+  options?: Partial<RouteRequest>,
+): Route {
+  const [origin] = parsePath(streets[0].path);
+  const [destination] = parsePath(streets[streets.length - 1].path).reverse();
+  return createTestRouter(streets).planRoute(
+    createGridRequest(`${origin} ${destination}`, options),
+  );
 }

@@ -2,7 +2,7 @@ import { getPosition } from 'suncalc';
 
 import type { LatLng } from '../../geo/lat-lng.ts';
 import type { RiskReason } from '../../graph/risk-reason.ts';
-import { toSegment } from '../../graph/segments.ts';
+import { getStoredReasons, toSegment } from '../../graph/segments.ts';
 import {
   ACCESS,
   FRACTION_SCALE,
@@ -50,7 +50,7 @@ export function listRiskReasons(
   { isAfterDusk, hazardRisks }: RideConditions,
 ): RiskReason[] {
   const segment = toSegment(directedSegment);
-  const reasons = [...graph.metadata.reasonSets[graph.directedReasonSets[directedSegment]]];
+  const reasons = [...getStoredReasons(graph, directedSegment)];
   if (isAfterDusk && getDarknessIncrease(graph, segment) > 0) {
     reasons.push({ code: 'unlit', isAssumed: false });
   }

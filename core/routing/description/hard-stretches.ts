@@ -1,5 +1,13 @@
+import type { RiskReason, RiskReasonCode } from '../../graph/risk-reason.ts';
 import { BUSY_RISK_BAND, getRiskBand } from '../../graph/risk.ts';
-import { getEndNode, getStreetName, listExits, toSegment } from '../../graph/segments.ts';
+import {
+  getEndNode,
+  getStoredReasons,
+  getStreetName,
+  listExits,
+  reverseDirection,
+  toSegment,
+} from '../../graph/segments.ts';
 import type { StreetGraph } from '../../graph/street-graph.ts';
 import { getRisk, listRiskReasons, type RideConditions } from '../costs/ride-conditions.ts';
 import type { HardStretch } from '../route.ts';
@@ -11,6 +19,7 @@ const MIN_STRETCH_LENGTH_M = 30;
 /** Busy sections of one street, or crossings, that are this close together count as one. */
 const MAX_GAP_M = 60;
 const CROSSING_APPROACH_M = 50;
+const TRAFFIC_REASON_CODES: RiskReasonCode[] = ['speed-limit', 'lane-count'];
 
 interface Candidate {
   hardStretch: HardStretch;
@@ -77,28 +86,28 @@ function findCrossing(
   section: RouteSection,
   conditions: RideConditions,
 ): Candidate | undefined {
-  const reasons = graph.metadata.reasonSets[graph.directedReasonSets[section.directedSegment]];
-  const crossingReason = reasons.find(({ code }) => code === 'unsignalled-crossing');
+  const findCrossingReason = (directedSegment: number): RiskReason | undefined =>
+    getStoredReasons(graph, directedSegment).find(({ code }) => code === 'unsignalled-crossing');
+  const crossingReason = findCrossingReason(section.directedSegment);
   if (!crossingReason) return undefined;
 
-  const road = listExits(graph, getEndNode(graph, section.directedSegment))
-    .map((exit) => ({ exit, risk: getRisk(graph, exit, conditions) }))
-    .sort((a, b) => b.risk - a.risk)
-    .find(
-      ({ exit, risk }) =>
-        toSegment(exit) !== section.segment && getRiskBand(risk) >= BUSY_RISK_BAND,
-    );
-  const roadReasons = road ? listRiskReasons(graph, road.exit, conditions) : [];
-  const risk = Math.max(section.risk, road?.risk ?? 0);
+  const road = listExits(graph, getEndNode(graph, section.directedSegment)).find(
+    (exit) =>
+      getRiskBand(getRisk(graph, exit, conditions)) >= BUSY_RISK_BAND &&
+      !findCrossingReason(reverseDirection(exit)),
+  );
+  if (road === undefined) return undefined;
+
+  const risk = getRisk(graph, road, conditions);
   const hardStretch: HardStretch = {
     kind: 'crossing',
-    startM: Math.round(Math.max(section.startM, section.endM - CROSSING_APPROACH_M)),
+    startM: Math.round(Math.max(section.endM - CROSSING_APPROACH_M, 0)),
     endM: Math.round(section.endM),
     riskBand: getRiskBand(risk),
-    streetName: road && getStreetName(graph, toSegment(road.exit)),
+    streetName: getStreetName(graph, toSegment(road)),
     reasons: [
       crossingReason,
-      ...roadReasons.filter(({ code }) => code === 'speed-limit' || code === 'lane-count'),
+      ...getStoredReasons(graph, road).filter(({ code }) => TRAFFIC_REASON_CODES.includes(code)),
     ],
   };
   return { hardStretch, exposure: risk * CROSSING_APPROACH_M };

@@ -15,7 +15,7 @@ const MANEUVER_PHRASES: Record<Maneuver, string> = {
   'u-turn': 'Turn around onto',
   roundabout: 'At the roundabout, take exit',
   stop: 'Arrive at your stop, then follow',
-  arrive: 'Arrive at your destination on',
+  arrive: 'Arrive at your destination',
 };
 
 const UNNAMED_WAYS: Record<WayKind, string> = {
@@ -33,6 +33,7 @@ export function formatInstruction({
   streetName,
   exitNumber,
 }: Pick<RouteStep, 'maneuver' | 'wayKind' | 'streetName' | 'exitNumber'>): string {
+  if (maneuver === 'arrive') return MANEUVER_PHRASES.arrive;
   const exit = exitNumber === undefined ? '' : ` ${exitNumber} onto`;
   return `${MANEUVER_PHRASES[maneuver]}${exit} ${streetName ?? UNNAMED_WAYS[wayKind]}`;
 }

@@ -12,6 +12,9 @@ const MAX_MERGE_GAP_M = 15;
 /** The direction before and after a junction is taken over this distance. */
 const DIRECTION_DISTANCE_M = 15;
 
+/** A turn this close to a waypoint is within GPS error of it. */
+const WAYPOINT_MARGIN_M = 8;
+
 /** A maneuver at the start of a section. */
 export interface Turn {
   sectionIndex: number;
@@ -37,7 +40,13 @@ export function findTurns(
     if (isSameJunction) groups[groups.length - 1].push(turn);
     else groups.push([turn]);
   }
-  return groups.flatMap((group) => mergeTurns(line, sections, group) ?? []);
+
+  const startM = sections[0].startM + WAYPOINT_MARGIN_M;
+  const endM = sections[sections.length - 1].endM - WAYPOINT_MARGIN_M;
+  return groups
+    .flatMap((group) => mergeTurns(line, sections, group) ?? [])
+    .filter(({ exitSectionIndex }) => sections[exitSectionIndex].startM > startM)
+    .filter(({ sectionIndex }) => sections[sectionIndex].startM < endM);
 }
 
 function listJunctionTurns(graph: StreetGraph, sections: readonly RouteSection[]): Turn[] {

@@ -8,8 +8,8 @@ import type { Anchor } from './snap-waypoints.ts';
 import type { Leg, Traversal } from './traversal.ts';
 
 // A moving rider is told to turn around only if that saves about 300 m.
-const TURN_AROUND_COST_S = 60;
-const TURN_AROUND_COST_M = 500;
+export const TURN_AROUND_COST_S = 60;
+export const TURN_AROUND_COST_M = 500;
 
 export interface LegQuery {
   starts: readonly Anchor[];
