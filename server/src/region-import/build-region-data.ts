@@ -9,7 +9,6 @@ import type { Poi } from '../../../core/poi/poi.ts';
 import type { PlaceCatalog } from '../../../core/search/place-record.ts';
 import type { RegionDto } from '../regions/dto/region.dto.ts';
 import type { Neighbourhood } from '../regions/neighbourhood.ts';
-import type { Tile } from '../tiles/tile.ts';
 import { createSlug } from './create-slug.ts';
 import { extractNeighbourhoods } from './extract-neighbourhoods.ts';
 import { extractPois } from './extract-pois.ts';
@@ -19,7 +18,7 @@ import type { OsmExtract } from './osm/osm-extract.ts';
 import { readOsmExtract } from './osm/read-osm-extract.ts';
 import { collectPlaces } from './places/collect-places.ts';
 import { findCountry, type Country } from './tags/country.ts';
-import { buildTiles } from './tiles/build-tiles.ts';
+import { buildTiles, type LabelledTile } from './tiles/build-tiles.ts';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -32,7 +31,7 @@ export interface RegionData {
   region: RegionDto;
   graph: StreetGraph;
   catalog: PlaceCatalog;
-  tiles: Tile[];
+  tiles: LabelledTile[];
   pois: Poi[];
   neighbourhoods: Neighbourhood[];
 }

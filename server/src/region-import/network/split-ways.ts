@@ -2,18 +2,19 @@ import { measurePolyline } from '../../../../core/geo/polyline.ts';
 import { getPoints, type OsmExtract, type OsmWay } from '../osm/osm-extract.ts';
 import { isBlockingBarrier } from '../tags/access.ts';
 import type { Country } from '../tags/country.ts';
+import { getWayKind } from '../tags/road-class.ts';
 import { createWayProfile } from '../tags/way-profile.ts';
 import type { Link } from './link.ts';
 
 /** Splits the ways that a rider can use at their junctions, and disconnects them at barriers. */
 export function splitWays(extract: OsmExtract, country: Country, createNode: () => number): Link[] {
-  const usableWays = extract.ways.concat(listSquareOutlines(extract)).flatMap((way) => {
-    const profile = createWayProfile(way.tags, country);
-    return profile ? [{ way, profile }] : [];
-  });
+  const ways = extract.ways
+    .concat(listSquareOutlines(extract))
+    .filter(({ tags }) => getWayKind(tags));
 
+  // Closed ways count too, because crossing a road that bicycles may not use is still a crossing.
   const useCounts = new Uint16Array(extract.coordinates.lats.length);
-  for (const { way } of usableWays) {
+  for (const way of ways) {
     for (const nodeIndex of way.nodeIndexes) useCounts[nodeIndex]++;
   }
   const barriers = new Set(
@@ -23,7 +24,9 @@ export function splitWays(extract: OsmExtract, country: Country, createNode: () 
     barriers.has(nodeIndex) ? createNode() : nodeIndex;
 
   const links: Link[] = [];
-  for (const { way, profile } of usableWays) {
+  for (const way of ways) {
+    const profile = createWayProfile(way.tags, country);
+    if (!profile) continue;
     let start = 0;
     for (let end = 1; end < way.nodeIndexes.length; end++) {
       const nodeIndex = way.nodeIndexes[end];

@@ -1,7 +1,7 @@
 import type { RiskReason, RiskReasonCode } from '../../../../core/graph/risk-reason.ts';
 import { isOneOf, type OsmTags } from '../osm/osm-tags.ts';
 import type { Country, Side } from '../tags/country.ts';
-import { getCycleFacility } from '../tags/cycle-facility.ts';
+import { getCycleFacility, getCyclewayValue } from '../tags/cycle-facility.ts';
 import { DIRECTIONS, getKerbSide, type Direction } from '../tags/direction.ts';
 import { getRoadClass, isCycleStreet, isThroughRoad, type RoadClass } from '../tags/road-class.ts';
 import { getMultipleLanes, getSpeedLimit } from '../tags/traffic.ts';
@@ -55,8 +55,16 @@ export function assessWayRisk(tags: OsmTags, direction: Direction, country: Coun
   if (facility === 'track') return isThroughRoad(tags) ? ROADSIDE_RISK : CALM_STREET_RISK;
 
   const assessed = { ...assessMixedTraffic(tags, roadClass, direction, country) };
-  if (assessed.risk > CALM_STREET_RISK.risk) applyPaintedLane(assessed, facility === 'lane');
-  if (hasParallelParking(tags, getKerbSide(direction, country.drivingSide))) {
+  const kerbSide = getKerbSide(direction, country.drivingSide);
+  const needsLane = assessed.risk > CALM_STREET_RISK.risk;
+  if (needsLane && facility === 'lane') {
+    assessed.risk = Math.max(MIN_PAINTED_LANE_RISK, assessed.risk - PAINTED_LANE_REDUCTION);
+    assessed.reasons = assessed.reasons.concat(createMappedReason('painted-lane'));
+  } else if (needsLane) {
+    const isAssumed = getCyclewayValue(tags, kerbSide) === undefined;
+    assessed.reasons = assessed.reasons.concat({ code: 'no-bike-lane', isAssumed });
+  }
+  if (hasParallelParking(tags, kerbSide)) {
     const increase = DOOR_ZONE_INCREASES[isThroughRoad(tags) ? 'throughRoad' : 'otherRoad'];
     raiseRisk(assessed, increase, createMappedReason('door-zone'));
   }
@@ -96,13 +104,6 @@ function assessMixedTraffic(
     };
   }
   return { risk, reasons: isCalm ? [...CALM_STREET_RISK.reasons, speedReason] : [speedReason] };
-}
-
-function applyPaintedLane(assessed: AssessedRisk, hasLane: boolean): void {
-  const reason = createMappedReason(hasLane ? 'painted-lane' : 'no-bike-lane');
-  assessed.reasons = assessed.reasons.concat(reason);
-  if (!hasLane) return;
-  assessed.risk = Math.max(MIN_PAINTED_LANE_RISK, assessed.risk - PAINTED_LANE_REDUCTION);
 }
 
 /** Reads both the current `parking:SIDE` scheme and the older `parking:lane:SIDE`. */

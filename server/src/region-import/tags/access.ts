@@ -37,7 +37,7 @@ export function getAccess(tags: OsmTags, direction: Direction, country: Country)
   const bicycle =
     tags[`bicycle:${direction}`] ?? tags.bicycle ?? (isCycleStreet(tags) ? 'yes' : undefined);
   if (isDenied(bicycle)) return 'closed';
-  if (bicycle === 'dismount') return 'push';
+  if (bicycle === 'dismount') return isDenied(tags.foot ?? tags.access) ? 'closed' : 'push';
   if (isOneOf(bicycle, ALLOWING_VALUES)) return tags.highway === 'steps' ? 'push' : 'ride';
 
   // A general permission, such as `access=yes` on a footway, does not allow cycling.

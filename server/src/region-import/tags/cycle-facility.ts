@@ -13,6 +13,10 @@ export type CycleFacility = 'track' | 'lane';
 
 const SIDES = ['left', 'right'] as const;
 
+export function getCyclewayValue(tags: OsmTags, side: Side): string | undefined {
+  return tags[`cycleway:${side}`] ?? tags['cycleway:both'] ?? tags.cycleway;
+}
+
 /** Returns the `cycleway` values, such as `lane`, that serve riders in `direction`. */
 export function listCyclewayValues(
   tags: OsmTags,
@@ -20,7 +24,7 @@ export function listCyclewayValues(
   drivingSide: Side,
 ): string[] {
   return SIDES.flatMap((side) => {
-    const value = tags[`cycleway:${side}`] ?? tags['cycleway:both'] ?? tags.cycleway;
+    const value = getCyclewayValue(tags, side);
     if (!value || isOneOf(value, ['no', 'none', 'separate'])) return [];
     return listServedDirections(tags, side, value, drivingSide).includes(direction) ? [value] : [];
   });
