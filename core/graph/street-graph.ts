@@ -59,7 +59,7 @@ export interface EdgeColumns {
   edgeDirectedSegments: Uint32Array;
 }
 
-/** For each mode, a row per node with the node's lowest cost to each landmark. */
+/** For each mode, a row per node with the node's lowest cost to and from each landmark. */
 export type LandmarkColumns = Record<`${RouteMode}Landmarks`, Uint16Array>;
 
 export interface NodeColumns extends LandmarkColumns {

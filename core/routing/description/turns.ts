@@ -1,6 +1,6 @@
 import { measureBearing, measureTurnAngle } from '../../geo/distance.ts';
 import { getPointAtOffset, type MeasuredPolyline } from '../../geo/polyline.ts';
-import { getWayKind, isRoundabout } from '../../graph/segments.ts';
+import { getStreetName, getWayKind, isRoundabout } from '../../graph/segments.ts';
 import type { StreetGraph } from '../../graph/street-graph.ts';
 import type { Maneuver } from '../route.ts';
 import { classifyAngle, classifyJunction, hasRoundaboutExit } from './junctions.ts';
@@ -44,7 +44,7 @@ export function findTurns(
   const startM = sections[0].startM + WAYPOINT_MARGIN_M;
   const endM = sections[sections.length - 1].endM - WAYPOINT_MARGIN_M;
   return groups
-    .flatMap((group) => mergeTurns(line, sections, group) ?? [])
+    .flatMap((group) => mergeTurns(graph, line, sections, group) ?? [])
     .filter(({ exitSectionIndex }) => sections[exitSectionIndex].startM > startM)
     .filter(({ sectionIndex }) => sections[sectionIndex].startM < endM);
 }
@@ -90,8 +90,9 @@ function findRoundaboutTurn(
   return undefined;
 }
 
-/** Replaces the turns of one junction with their net effect, which a short jog does not have. */
+/** Replaces the turns of one junction with their net turn. A jog matters only if the name changes. */
 function mergeTurns(
+  graph: StreetGraph,
   line: MeasuredPolyline,
   sections: readonly RouteSection[],
   group: readonly Turn[],
@@ -110,5 +111,10 @@ function mergeTurns(
       getBearing(sections[exitSectionIndex].startM),
     ),
   );
-  return maneuver === 'continue' ? undefined : { ...first, exitSectionIndex, maneuver };
+  const nextName = getStreetName(graph, sections[exitSectionIndex].segment);
+  const isNewName =
+    nextName !== undefined &&
+    nextName !== getStreetName(graph, sections[first.sectionIndex - 1].segment);
+  if (maneuver === 'continue' && !isNewName) return undefined;
+  return { ...first, exitSectionIndex, maneuver };
 }

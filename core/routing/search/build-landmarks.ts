@@ -1,7 +1,5 @@
-import FlatQueue from 'flatqueue';
-
 import { EdgeList } from '../../graph/edge-list.ts';
-import { getEndNode, toSegment } from '../../graph/segments.ts';
+import { getEndNode, reverseDirection, toSegment } from '../../graph/segments.ts';
 import {
   ACCESS,
   type EdgeColumns,
@@ -11,14 +9,21 @@ import {
 import { CostModel } from '../costs/cost-model.ts';
 import { BIKE_PROFILES } from '../costs/travel-time.ts';
 import { ROUTE_MODES, type RouteMode } from '../route-request.ts';
+import { computeNodeCosts } from './dijkstra.ts';
 
 /** More landmarks make a mode's search smaller and a pack larger. */
-const LANDMARK_COUNTS: Record<RouteMode, number> = { safe: 16, fast: 8, flat: 6, cool: 6 };
+const LANDMARK_COUNTS: Record<RouteMode, number> = { safe: 16, fast: 8, flat: 4, cool: 4 };
 const MAX_TABLE_VALUE = 0xffff;
 
+/** The cost between a landmark and each node, in both directions. */
+interface LandmarkCosts {
+  toLandmark: Float64Array;
+  fromLandmark: Float64Array;
+}
+
 /**
- * Builds each mode's table on the undirected graph without turn restrictions, in which a segment
- * has the lowest cost that any request can give it.
+ * Builds each mode's table without turn restrictions and turn costs, and with the lowest cost that
+ * any request can give a segment, so that no request undercuts it.
  */
 export function buildLandmarks(
   segments: SegmentColumns,
@@ -34,9 +39,9 @@ export function buildLandmarks(
   const edges = edgeList.toColumns(nodeCount);
 
   const [safe, fast, flat, cool] = ROUTE_MODES.map((mode) => {
-    const segmentCosts = computeLowestCosts(segments, mode);
-    const columns = computeColumns(edges, segmentCosts, nodeComponents, LANDMARK_COUNTS[mode]);
-    return quantizeColumns(columns, copiedNodes);
+    const directedCosts = computeLowestCosts(segments, mode);
+    const landmarks = selectLandmarks(edges, directedCosts, nodeComponents, LANDMARK_COUNTS[mode]);
+    return encodeTable(landmarks, copiedNodes);
   });
   return {
     landmarks: {
@@ -49,91 +54,86 @@ export function buildLandmarks(
   };
 }
 
+/** A closed direction costs `Infinity`. */
 function computeLowestCosts(segments: SegmentColumns, mode: RouteMode): Float64Array {
-  const costs = new Float64Array(segments.segmentIds.length).fill(Infinity);
+  const costs = new Float64Array(segments.directedAccess.length).fill(Infinity);
   for (const bike of Object.values(BIKE_PROFILES)) {
-    const model = new CostModel(segments, mode, {
-      bike,
-      isAfterDusk: false,
-      hazardRisks: undefined,
-    });
-    segments.directedAccess.forEach((access, directedSegment) => {
+    const conditions = { bike, isAfterDusk: false, hazardRisks: undefined };
+    const model = new CostModel(segments, mode, conditions);
+    segments.directedAccess.forEach((access, directed) => {
       if (access === ACCESS.closed) return;
-      const segment = toSegment(directedSegment);
-      costs[segment] = Math.min(costs[segment], model.getCost(directedSegment) / model.boundScale);
+      costs[directed] = Math.min(costs[directed], model.getCost(directed) / model.boundScale);
     });
   }
   return costs;
 }
 
 /** In every component, each landmark is the node that is farthest from the earlier ones. */
-function computeColumns(
+function selectLandmarks(
   edges: EdgeColumns,
-  segmentCosts: Float64Array,
+  directedCosts: Float64Array,
   nodeComponents: Uint16Array,
   landmarkCount: number,
-): Float64Array[] {
-  const computeCostsFromFarthest = (costs: Float64Array): Float64Array => {
-    const farthestNodes: number[] = [];
-    nodeComponents.forEach((component, node) => {
-      if (costs[node] >= costs[farthestNodes[component] ?? node]) farthestNodes[component] = node;
-    });
-    return computeCostsFrom(edges, segmentCosts, farthestNodes);
-  };
+): LandmarkCosts[] {
+  const reversedCosts = directedCosts.map(
+    (_, directed) => directedCosts[reverseDirection(directed)],
+  );
+  const arbitraryNodes = findFarthestNodes(nodeComponents, new Float64Array(nodeComponents.length));
+  let nearestCosts = computeNodeCosts(edges, directedCosts, arbitraryNodes);
 
-  const columns: Float64Array[] = [];
-  let nearestCosts = computeCostsFromFarthest(new Float64Array(nodeComponents.length));
-  while (columns.length < landmarkCount) {
-    const column = computeCostsFromFarthest(nearestCosts);
-    const earlierCosts = columns.length > 0 ? nearestCosts : column;
-    nearestCosts = column.map((cost, node) => Math.min(cost, earlierCosts[node]));
-    columns.push(column);
+  const landmarks: LandmarkCosts[] = [];
+  while (landmarks.length < landmarkCount) {
+    const nodes = findFarthestNodes(nodeComponents, nearestCosts);
+    const fromLandmark = computeNodeCosts(edges, directedCosts, nodes);
+    const earlierCosts = landmarks.length > 0 ? nearestCosts : fromLandmark;
+    nearestCosts = fromLandmark.map((cost, node) => Math.min(cost, earlierCosts[node]));
+    landmarks.push({ fromLandmark, toLandmark: computeNodeCosts(edges, reversedCosts, nodes) });
   }
-  return columns;
+  return landmarks;
 }
 
-/** Dijkstra's algorithm from several sources. */
-function computeCostsFrom(
-  { edgeOffsets, edgeTargets, edgeDirectedSegments }: EdgeColumns,
-  segmentCosts: Float64Array,
-  sources: readonly number[],
-): Float64Array {
-  const costs = new Float64Array(edgeOffsets.length - 1).fill(Infinity);
-  const queue = new FlatQueue<number>();
-  for (const source of sources) {
-    costs[source] = 0;
-    queue.push(source, 0);
-  }
-  for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
-    for (let edge = edgeOffsets[node]; edge < edgeOffsets[node + 1]; edge++) {
-      const cost = costs[node] + segmentCosts[toSegment(edgeDirectedSegments[edge])];
-      if (cost >= costs[edgeTargets[edge]]) continue;
-      costs[edgeTargets[edge]] = cost;
-      queue.push(edgeTargets[edge], cost);
-    }
-  }
-  return costs;
+/** Returns the node with the highest cost in each component. */
+function findFarthestNodes(nodeComponents: Uint16Array, costs: Float64Array): number[] {
+  const nodes: number[] = [];
+  nodeComponents.forEach((component, node) => {
+    nodes[component] ??= node;
+    if (costs[node] > costs[nodes[component]]) nodes[component] = node;
+  });
+  return nodes;
 }
 
-/** Packs the columns into rows of 16-bit values. A node copy gets the row of its original. */
-function quantizeColumns(
-  columns: readonly Float64Array[],
+/**
+ * Returns a row of 16-bit values per node. The cost from a landmark is stored negated, so that in
+ * every column, going from a node to one with a lower value costs at least the difference.
+ */
+function encodeTable(
+  landmarks: readonly LandmarkCosts[],
   copiedNodes: readonly number[],
 ): { table: Uint16Array; unit: number } {
-  const maxCosts = columns.map((column) =>
-    column.reduce((max, cost) => (cost > max && cost < Infinity ? cost : max), 1),
-  );
-  const unit = Math.max(...maxCosts) / MAX_TABLE_VALUE;
+  const columns = landmarks.flatMap(({ toLandmark, fromLandmark }) => [toLandmark, fromLandmark]);
+  const unit = Math.max(...columns.map(findMaxFiniteCost)) / MAX_TABLE_VALUE;
+  const quantizeCost = (cost: number): number => Math.min(Math.floor(cost / unit), MAX_TABLE_VALUE);
+
   const width = columns.length;
   const nodeCount = columns[0].length;
   const table = new Uint16Array((nodeCount + copiedNodes.length) * width);
-  columns.forEach((column, landmark) => {
-    for (let node = 0; node < nodeCount; node++) {
-      table[node * width + landmark] = Math.min(Math.floor(column[node] / unit), MAX_TABLE_VALUE);
+  let index = 0;
+  for (let node = 0; node < nodeCount; node++) {
+    for (const { toLandmark, fromLandmark } of landmarks) {
+      table[index++] = quantizeCost(toLandmark[node]);
+      table[index++] = MAX_TABLE_VALUE - quantizeCost(fromLandmark[node]);
     }
-  });
-  copiedNodes.forEach((node, index) => {
-    table.copyWithin((nodeCount + index) * width, node * width, (node + 1) * width);
+  }
+  copiedNodes.forEach((node, copyIndex) => {
+    table.copyWithin((nodeCount + copyIndex) * width, node * width, (node + 1) * width);
   });
   return { table, unit };
+}
+
+function findMaxFiniteCost(costs: Float64Array): number {
+  let max = 1;
+  for (let node = 0; node < costs.length; node++) {
+    if (costs[node] > max && costs[node] < Infinity) max = costs[node];
+  }
+  return max;
 }
