@@ -23,8 +23,8 @@ const MAX_MATCH_COUNT = 20;
 const ROLE_FACTORS = [0.55, 0.8, 0.85, 1];
 const TYPO_FACTOR = 0.7;
 const PREFIX_WEIGHT = 0.6;
-const WHOLE_WORD_WEIGHT = 0.5;
-const WHOLE_NAME_WEIGHT = 0.45;
+const WHOLE_WORD_WEIGHT = 0.4;
+const WHOLE_NAME_WEIGHT = 0.3;
 const IMPORTANCE_WEIGHT = 1;
 /** The score lost each time the distance doubles, beyond about a kilometre. */
 const DISTANCE_WEIGHT = 0.17;

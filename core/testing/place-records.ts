@@ -1,14 +1,13 @@
-import { offsetPoint } from '../geo/distance.ts';
 import type { LatLng } from '../geo/lat-lng.ts';
 import { buildPlaceIndex } from '../search/build-place-index.ts';
 import type { PlaceIndex } from '../search/place-index.ts';
 import type { PlaceRecord } from '../search/place-record.ts';
+import { toGridPoint } from './street-networks.ts';
 
-const ORIGIN: LatLng = { lat: 52.5, lng: 13.4 };
 const HOUSE_SPACING_M = 200;
 
 export function getPointEast(eastM: number): LatLng {
-  return offsetPoint(ORIGIN, eastM, 0);
+  return toGridPoint([eastM, 0]);
 }
 
 /** The street has one plain point at `eastM`, and its houses follow eastwards every 200 m. */

@@ -27,16 +27,18 @@ const PLACE_RULES: PlaceRule[] = [
     kind: 'district',
     importance: 0.5,
   },
+  { key: 'station', values: ['miniature'], kind: 'venue', importance: 0.1 },
   {
     key: 'railway',
     values: ['station', 'halt'],
     kind: 'station',
-    importance: 0.85,
+    importance: 0.75,
     keywords: ['metro', 'U-Bahnhof', 'S-Bahnhof', 'asema', 'gare'],
   },
   { key: 'aeroway', values: ['aerodrome', 'terminal'], kind: 'station', importance: 0.6 },
   { key: 'amenity', values: ['bus_station', 'ferry_terminal'], kind: 'station', importance: 0.4 },
   { key: 'leisure', values: ['park', 'nature_reserve'], kind: 'park', importance: 0.45 },
+  { key: 'boundary', values: ['protected_area', 'national_park'], kind: 'park', importance: 0.3 },
   { key: 'natural', values: ['water', 'wood', 'beach', 'peak'], kind: 'park', importance: 0.3 },
   { key: 'place', values: ['square', 'island'], kind: 'venue', importance: 0.45 },
   { key: 'tourism', values: ['attraction', 'museum', 'zoo'], kind: 'venue', importance: 0.5 },
@@ -58,6 +60,14 @@ const PLACE_RULES: PlaceRule[] = [
   { key: 'man_made', values: ['bridge', 'tower'], kind: 'venue', importance: 0.2 },
   { key: 'building', kind: 'venue', importance: 0.05 },
 ];
+
+/** What riders type for a category whose tag value is another word. */
+const CATEGORY_SYNONYMS = new Map([
+  ['aerodrome', 'airport'],
+  ['bicycle', 'bike'],
+  ['cafe', 'coffee'],
+  ['fitness_centre', 'gym'],
+]);
 
 /** Street furniture, which is named after its operator or a place beside it. */
 const IGNORED_AMENITIES = [
@@ -84,11 +94,11 @@ export function classifyPlace(tags: OsmTags): PlaceClassification | undefined {
   if (!rule) return undefined;
 
   const { key, kind, importance, keywords } = rule;
-  const category = key === 'building' || kind === 'district' ? undefined : tags[key];
+  const category = key === 'building' || kind === 'district' ? '' : (tags[key] ?? '');
   return {
     kind,
     importance: importance + (kind === 'park' || kind === 'venue' ? computeFameBonus(tags) : 0),
-    aliases: compact([...listAliases(tags), category]),
+    aliases: compact([...listAliases(tags), category, CATEGORY_SYNONYMS.get(category)]),
     keywords: key === 'shop' ? [key] : keywords,
   };
 }
