@@ -1,3 +1,4 @@
+import './preview.css';
 import './text-input-shim.ts';
 
 import { delMany, get, keys, update } from 'idb-keyval';

@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { defineStyles } from '../../theme/define-styles.ts';
 import { spacing } from '../../theme/metrics.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
-import { useReportOpenSheet } from './SheetHost.tsx';
+import { SheetPortal } from './SheetHost.tsx';
 import { useSheetAppearance } from './useSheetAppearance.ts';
 
 const FADE_DURATION_MS = 150;
@@ -37,11 +36,10 @@ export function Sheet({ title, onClose, hasUnsavedInput, children }: Props): Rea
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   useBackButton(true, onClose);
-  useReportOpenSheet(isFocused);
 
   if (!isFocused) return null;
   return (
-    <Portal>
+    <SheetPortal>
       <Animated.View
         role="dialog"
         aria-modal
@@ -78,7 +76,7 @@ export function Sheet({ title, onClose, hasUnsavedInput, children }: Props): Rea
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>
-    </Portal>
+    </SheetPortal>
   );
 }
 

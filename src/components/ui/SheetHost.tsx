@@ -1,43 +1,55 @@
-import { PortalProvider } from '@gorhom/portal';
+import { omit } from 'es-toolkit';
 import {
   createContext,
+  Fragment,
   use,
-  useEffect,
-  useReducer,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const OpenSheetContext = createContext<((countChange: number) => void) | undefined>(undefined);
+type SheetsById = Record<string, ReactNode>;
+
+const SheetContext = createContext<Dispatch<SetStateAction<SheetsById>> | undefined>(undefined);
 
 interface Props {
   children: ReactNode;
 }
 
-/** Draws each `Sheet` over `children`, and hides them from screen readers while one is open. */
+/** Draws open sheets over `children`, which it hides from screen readers meanwhile. */
 export function SheetHost({ children }: Props): ReactElement {
-  const [openCount, changeOpenCount] = useReducer((count, change: number) => count + change, 0);
+  const [sheets, setSheets] = useState<SheetsById>({});
+  const entries = Object.entries(sheets);
 
   return (
-    <OpenSheetContext value={changeOpenCount}>
-      <PortalProvider>
-        <View aria-hidden={openCount > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </PortalProvider>
-    </OpenSheetContext>
+    <SheetContext value={setSheets}>
+      <View aria-hidden={entries.length > 0} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      {entries.map(([id, sheet]) => (
+        <Fragment key={id}>{sheet}</Fragment>
+      ))}
+    </SheetContext>
   );
 }
 
-export function useReportOpenSheet(isOpen: boolean): void {
-  const changeOpenCount = use(OpenSheetContext);
+/** Renders `children` in the nearest `SheetHost`, so that they also cover the tab bar. */
+export function SheetPortal({ children }: Props): null {
+  const setSheets = use(SheetContext);
+  const id = useId();
 
-  useEffect(() => {
-    if (!isOpen) return;
-    changeOpenCount?.(1);
-    return () => changeOpenCount?.(-1);
-  }, [changeOpenCount, isOpen]);
+  useLayoutEffect(() => {
+    setSheets?.((sheets) => ({ ...sheets, [id]: children }));
+  }, [setSheets, id, children]);
+
+  useLayoutEffect(() => () => setSheets?.((sheets) => omit(sheets, [id])), [setSheets, id]);
+
+  return null;
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -27,6 +27,11 @@ export function TextField({
   const palette = usePalette();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  // In a sheet, `value` arrives one render after the keystroke, which would reset the caret.
+  const [draft, setDraft] = useState({ text: inputProps.value, source: inputProps.value });
+  if (draft.source !== inputProps.value) {
+    setDraft({ text: inputProps.value, source: inputProps.value });
+  }
   // A sheet moves above the keyboard only for its own input component.
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
 
@@ -49,6 +54,11 @@ export function TextField({
         placeholderTextColor={palette.textSecondary}
         cursorColor={palette.primary}
         {...inputProps}
+        value={draft.text}
+        onChangeText={(text) => {
+          setDraft({ ...draft, text });
+          inputProps.onChangeText?.(text);
+        }}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
