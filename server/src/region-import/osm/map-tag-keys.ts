@@ -33,6 +33,7 @@ export const MAP_TAG_KEYS = [
   'public_transport',
   'railway',
   'shop',
+  'station',
   'tourism',
   'waterway',
   'wikipedia',
