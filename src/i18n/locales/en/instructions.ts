@@ -1,1 +1,36 @@
-export const instructions = {};
+export const instructions = {
+  actions: {
+    depart: 'Start',
+    continue: 'Continue',
+    'slight-left': 'Bear left',
+    left: 'Turn left',
+    'sharp-left': 'Turn sharp left',
+    'slight-right': 'Bear right',
+    right: 'Turn right',
+    'sharp-right': 'Turn sharp right',
+    'keep-left': 'Keep left',
+    'keep-right': 'Keep right',
+    'u-turn': 'Turn around',
+    roundabout: 'At the roundabout, take exit {{exitNumber}}',
+    stop: 'Arrive at your stop',
+    arrive: 'Arrive at your destination',
+  },
+  onWay: '{{action}} on {{way}}',
+  ontoWay: '{{action}} onto {{way}}',
+  unnamedWays: {
+    street: 'the street',
+    cycleway: 'the bike path',
+    path: 'the path',
+    footway: 'the footpath',
+    steps: 'the steps',
+    ferry: 'the ferry',
+  },
+  spokenUnits: {
+    m: '{{count}} metres',
+    ft: '{{count}} feet',
+    km_one: '{{count}} kilometre',
+    km_other: '{{count}} kilometres',
+    mi_one: '{{count}} mile',
+    mi_other: '{{count}} miles',
+  },
+};
