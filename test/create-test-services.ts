@@ -4,11 +4,15 @@ import {
   type SettableConnectivity,
 } from '../src/services/connectivity/connectivity.ts';
 import { createFakeFileStorage, createMemoryByteStore } from './fakes/fake-file-storage.ts';
+import { FakeLocation } from './fakes/fake-location.ts';
+import { createFakeSpeech, type FakeSpeech } from './fakes/fake-speech.ts';
 import { fakeTokenStorage } from './fakes/fake-token-storage.ts';
 import { FakeMapView } from './fakes/FakeMapView.tsx';
 import type { InMemoryServer } from './server/in-memory-server.ts';
 
 export interface TestServices extends AppServices {
+  location: FakeLocation;
+  speech: FakeSpeech;
   connectivity: SettableConnectivity;
 }
 
@@ -23,6 +27,8 @@ export function createTestServices(server: InMemoryServer): TestServices {
     connectivity,
     files: createFakeFileStorage(createMemoryByteStore()),
     tokenStorage: fakeTokenStorage,
+    location: new FakeLocation(),
+    speech: createFakeSpeech(),
     MapView: FakeMapView,
     openSystemSettings: jest.fn(() => Promise.resolve()),
   };

@@ -7,7 +7,9 @@ import { showToast } from '../../src/components/feedback/show-toast.ts';
 import type { AppServices } from '../../src/services/app-services.ts';
 import { createConnectivity } from '../../src/services/connectivity/connectivity.ts';
 import { createFakeFileStorage } from '../../test/fakes/fake-file-storage.ts';
+import { FakeLocation } from '../../test/fakes/fake-location.ts';
 import { fakeTokenStorage } from '../../test/fakes/fake-token-storage.ts';
+import { browserSpeech } from './browser-speech.ts';
 import { BrowserMapView } from './map/BrowserMapView.tsx';
 
 /** Stand-ins for what a browser lacks. The `api` query parameter selects another server. */
@@ -22,6 +24,8 @@ export function createServices(): AppServices {
     connectivity: createConnectivity(),
     files: createFakeFileStorage({ get, update, delMany, keys }),
     tokenStorage: fakeTokenStorage,
+    location: new FakeLocation(),
+    speech: browserSpeech,
     MapView: BrowserMapView,
     openSystemSettings: async () =>
       showToast('On a phone, this opens the system settings.', 'info'),

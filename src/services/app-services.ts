@@ -1,6 +1,8 @@
 import type { Connectivity } from './connectivity/connectivity.ts';
 import type { FileStorage } from './files/file-storage.ts';
+import type { LocationService } from './location/location-service.ts';
 import type { MapAdapter } from './map/map-adapter.ts';
+import type { SpeechService } from './speech/speech-service.ts';
 import type { TokenStorage } from './token-storage/token-storage.ts';
 
 /** The capabilities that an entry point hands to the app. */
@@ -10,6 +12,8 @@ export interface AppServices {
   connectivity: Connectivity;
   files: FileStorage;
   tokenStorage: TokenStorage;
+  location: LocationService;
+  speech: SpeechService;
   MapView: MapAdapter;
   openSystemSettings: () => Promise<void>;
 }

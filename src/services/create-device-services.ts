@@ -3,7 +3,9 @@ import { Linking } from 'react-native';
 import type { AppServices } from './app-services.ts';
 import { createDeviceConnectivity } from './connectivity/device-connectivity.ts';
 import { deviceFileStorage } from './files/device-file-storage.ts';
+import { createDeviceLocation } from './location/device-location.ts';
 import { DeviceMapView } from './map/DeviceMapView.tsx';
+import { deviceSpeech } from './speech/device-speech.ts';
 import { deviceTokenStorage } from './token-storage/device-token-storage.ts';
 
 export function createDeviceServices(apiBaseUrl: string): AppServices {
@@ -13,6 +15,8 @@ export function createDeviceServices(apiBaseUrl: string): AppServices {
     connectivity: createDeviceConnectivity(),
     files: deviceFileStorage,
     tokenStorage: deviceTokenStorage,
+    location: createDeviceLocation(),
+    speech: deviceSpeech,
     MapView: DeviceMapView,
     openSystemSettings: () => Linking.openSettings(),
   };
