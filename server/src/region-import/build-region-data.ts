@@ -86,11 +86,7 @@ export async function buildRegionData(
 }
 
 /** The network is much larger than the graph, and is released when this function returns. */
-export function buildGraph(
-  extract: OsmExtract,
-  country: Country,
-  sources: NetworkSources,
-): StreetGraph {
+function buildGraph(extract: OsmExtract, country: Country, sources: NetworkSources): StreetGraph {
   const network = buildStreetNetwork(extract, country, sources);
   if (network.segments.length === 0) throw new Error('The map has no street open to bicycles');
 

@@ -18,6 +18,10 @@ export function getDirectionFrom({ fromNode }: Edge, node: number): Direction {
   return node === fromNode ? 'forward' : 'backward';
 }
 
+export function touchesAny({ fromNode, toNode }: Edge, nodes: Set<number>): boolean {
+  return nodes.has(fromNode) || nodes.has(toNode);
+}
+
 /** The edges that meet at each node. A loop appears twice at its node. */
 export class Adjacency<Item extends Edge> {
   private readonly edgesByNode = new Map<number, readonly Item[]>();
@@ -36,7 +40,7 @@ export class Adjacency<Item extends Edge> {
 
   addEdge(edge: Item): void {
     for (const node of [edge.fromNode, edge.toNode]) {
-      // `push` would reserve 16 more elements in each of a million short arrays.
+      // `push` would reserve 16 more elements in each of many short arrays.
       this.edgesByNode.set(node, this.getEdges(node).toSpliced(Infinity, 0, edge));
     }
   }

@@ -16,7 +16,7 @@ import { selectLinks } from './select-links.ts';
 import { splitWays } from './split-ways.ts';
 import { TrafficSignals } from './traffic-signals.ts';
 import { trimDeadEnds } from './trim-dead-ends.ts';
-import { resolveRestrictions } from './turn-restrictions.ts';
+import { collectRestrictedWayIds, resolveRestrictions } from './turn-restrictions.ts';
 
 export interface NetworkSources {
   elevation?: ElevationSource;
@@ -33,13 +33,7 @@ export function buildStreetNetwork(
   const signals = new TrafficSignals(extract);
   const links = trimDeadEnds(selectLinks(splitWays(extract, country, createNode)));
   const crossingNodes = findUnsignalledCrossings(links, extract, country, signals);
-  const restrictedWayIds = new Set(
-    extract.restrictions.flatMap((each) => [
-      ...each.fromWayIds,
-      ...each.viaWayIds,
-      ...each.toWayIds,
-    ]),
-  );
+  const restrictedWayIds = collectRestrictedWayIds(extract.restrictions);
 
   const segments = chainLinks(
     links,

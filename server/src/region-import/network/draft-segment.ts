@@ -48,7 +48,7 @@ export function createDraftSegment(
 }
 
 /** Returns the directions whose risk can change. A pushed direction keeps its fixed risk. */
-export function listRiddenAttributes(segment: DraftSegment): DirectedAttributes[] {
+export function listRiddenAttributes(segment: NetworkSegment): DirectedAttributes[] {
   if (segment.wayKind === 'ferry') return [];
   return DIRECTIONS.flatMap((direction) => segment[direction] ?? []).filter(
     ({ isPushed }) => !isPushed,

@@ -1,5 +1,8 @@
+import { memoize } from 'es-toolkit';
+
 import { measurePolyline } from '../../../../core/geo/polyline.ts';
 import { getPoints, type OsmExtract, type OsmWay } from '../osm/osm-extract.ts';
+import type { OsmTags } from '../osm/osm-tags.ts';
 import { isBlockingBarrier } from '../tags/access.ts';
 import type { Country } from '../tags/country.ts';
 import { getWayKind } from '../tags/road-class.ts';
@@ -23,9 +26,14 @@ export function splitWays(extract: OsmExtract, country: Country, createNode: () 
   const getNode = (nodeIndex: number): number =>
     barriers.has(nodeIndex) ? createNode() : nodeIndex;
 
+  // Most ways repeat the tags of another, so they share its profile.
+  const getProfile = memoize((tags: OsmTags) => createWayProfile(tags, country), {
+    getCacheKey: (tags) => JSON.stringify(tags),
+  });
+
   const links: Link[] = [];
   for (const way of ways) {
-    const profile = createWayProfile(way.tags, country);
+    const profile = getProfile(way.tags);
     if (!profile) continue;
     let start = 0;
     for (let end = 1; end < way.nodeIndexes.length; end++) {

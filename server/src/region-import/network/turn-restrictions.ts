@@ -1,5 +1,8 @@
+import { groupBy } from 'es-toolkit';
+
 import type { DirectedSegment } from '../../../../core/graph/street-network.ts';
 import type { OsmRestriction } from '../osm/osm-extract.ts';
+import { touchesAny } from './adjacency.ts';
 import type { DraftSegment } from './draft-segment.ts';
 
 /** One open direction of a segment. */
@@ -13,21 +16,37 @@ interface Move extends DirectedSegment {
 
 type ExitLookup = (arrival: Move) => Move[];
 
+export function collectRestrictedWayIds(restrictions: OsmRestriction[]): Set<number> {
+  return new Set(
+    restrictions.flatMap(({ fromWayIds, viaWayIds, toWayIds }) =>
+      fromWayIds.concat(viaWayIds, toWayIds),
+    ),
+  );
+}
+
 /** Returns the sequences of segments that the restrictions forbid to bicycles. */
 export function resolveRestrictions(
   restrictions: OsmRestriction[],
   segments: DraftSegment[],
 ): DirectedSegment[][] {
-  const moves = segments.flatMap(listMoves);
-  const movesByEndWayId = groupMoves(moves, 'endWayId');
-  const movesByStartNode = groupMoves(moves, 'startNode');
-  const getExits: ExitLookup = ({ endNode }) => movesByStartNode.get(endNode) ?? [];
+  const wayIds = collectRestrictedWayIds(restrictions);
+  const affectedNodes = new Set(
+    segments
+      .filter(({ firstWayId, lastWayId }) => wayIds.has(firstWayId) || wayIds.has(lastWayId))
+      .flatMap(({ fromNode, toNode }) => [fromNode, toNode]),
+  );
+  const moves = segments.flatMap((segment, index) =>
+    touchesAny(segment, affectedNodes) ? listMoves(segment, index) : [],
+  );
+  const movesByEndWayId = groupBy(moves, (move) => move.endWayId);
+  const movesByStartNode = groupBy(moves, (move) => move.startNode);
+  const getExits: ExitLookup = ({ endNode }) => movesByStartNode[endNode] ?? [];
 
   return restrictions
     .flatMap((restriction) => {
       const rule = getBicycleRule(restriction);
       const paths = restriction.fromWayIds
-        .flatMap((wayId) => movesByEndWayId.get(wayId) ?? [])
+        .flatMap((wayId) => movesByEndWayId[wayId] ?? [])
         .flatMap((arrival) => completePaths([arrival], restriction, getExits))
         .filter((path) => isNamedTurn(path, rule));
       if (rule.startsWith('only_')) return listDeviations(paths, getExits);
@@ -61,12 +80,6 @@ function listMoves(segment: DraftSegment, segmentIndex: number): Move[] {
       isPushed: attributes.isPushed,
     };
   });
-}
-
-function groupMoves(moves: Move[], key: 'startNode' | 'endWayId'): Map<number, Move[]> {
-  const groups = new Map<number, Move[]>();
-  for (const move of moves) groups.set(move[key], groups.get(move[key])?.concat(move) ?? [move]);
-  return groups;
 }
 
 /** Extends `path` through the restriction's via node or via ways onto its `to` way. */

@@ -6,7 +6,7 @@ const GOLDEN_RATIO_HASH = 0x9e3779b1;
  * Returns a lookup from a node id to its index in `nodeIds`, or `MISSING_NODE`.
  * It is an open-addressing hash table, because a `Map` holds at most 2^24 entries.
  */
-export function indexNodeIds(nodeIds: readonly number[]): (nodeId: number) => number {
+export function indexNodeIds(nodeIds: ArrayLike<number>): (nodeId: number) => number {
   const bitCount = Math.ceil(Math.log2(nodeIds.length * 1.5 + 2));
   const slots = new Int32Array(2 ** bitCount).fill(MISSING_NODE);
 

@@ -1,5 +1,6 @@
 import { groupRings, joinRings } from './assemble-rings.ts';
 import { indexNodeIds, MISSING_NODE } from './node-id-index.ts';
+import { NumberList } from './number-list.ts';
 import type {
   NodeCoordinates,
   OsmExtract,
@@ -8,35 +9,34 @@ import type {
   OsmRestriction,
   OsmWay,
 } from './osm-extract.ts';
-import { isOneOf } from './osm-tags.ts';
-import type { OsmElement, RelationElement, WayElement } from './read-osm-elements.ts';
+import { isOneOf, type OsmTags } from './osm-tags.ts';
+import type { NodeElement, OsmElement, RelationElement } from './read-osm-elements.ts';
 
-type NodeIndexLookup = (nodeId: number) => number;
+const NO_TAGS: OsmTags = {};
 
-/** Collects elements in any order, then resolves the references between them. */
+/** Resolves the references between elements as they arrive. Nodes must come first. */
 export class OsmExtractBuilder {
-  private readonly nodeIds: number[] = [];
-  private readonly lats: number[] = [];
-  private readonly lngs: number[] = [];
+  private readonly nodeIds = new NumberList();
+  private readonly lats = new NumberList();
+  private readonly lngs = new NumberList();
   private readonly nodes: OsmNode[] = [];
-  private readonly ways: WayElement[] = [];
+  /** Includes the ways without tags, and negative indexes for missing nodes. */
+  private readonly ways: OsmWay[] = [];
   private readonly areaRelations: RelationElement[] = [];
-  private readonly restrictionRelations: RelationElement[] = [];
+  private readonly restrictions: OsmRestriction[] = [];
+  private findNodeIndex?: (nodeId: number) => number;
   private dataDate?: string;
 
   addElement(element: OsmElement): void {
     if (element.type === 'node') {
-      const { id, lat, lon: lng, tags } = element;
-      if (tags) this.nodes.push({ id, nodeIndex: this.nodeIds.length, lat, lng, tags });
-      this.nodeIds.push(id);
-      this.lats.push(lat);
-      this.lngs.push(lng);
+      this.addNode(element);
     } else if (element.type === 'way') {
-      this.ways.push(element);
+      const { id, refs, tags = NO_TAGS } = element;
+      if (refs.length > 1) this.ways.push({ id, nodeIndexes: this.resolveNodes(refs), tags });
     } else if (element.type === 'relation') {
       const type = element.tags?.type;
       if (isOneOf(type, ['multipolygon', 'boundary'])) this.areaRelations.push(element);
-      if (type?.startsWith('restriction')) this.restrictionRelations.push(element);
+      if (type?.startsWith('restriction')) this.addRestriction(element);
     } else if (element.osmosis_replication_timestamp > 0) {
       const date = new Date(element.osmosis_replication_timestamp * 1000);
       [this.dataDate] = date.toISOString().split('T');
@@ -44,43 +44,64 @@ export class OsmExtractBuilder {
   }
 
   buildExtract(): OsmExtract {
-    const findNodeIndex = indexNodeIds(this.nodeIds);
-    const coordinates = { lats: new Float64Array(this.lats), lngs: new Float64Array(this.lngs) };
+    const coordinates = { lats: this.lats.getValues(), lngs: this.lngs.getValues() };
     return {
       coordinates,
       nodes: this.nodes,
-      ways: this.ways.flatMap((way) => resolveWay(way, findNodeIndex)),
-      multipolygons: this.assembleMultipolygons(coordinates, findNodeIndex),
-      restrictions: this.restrictionRelations.map((each) =>
-        resolveRestriction(each, findNodeIndex),
-      ),
+      ways: this.ways.flatMap((way) => (way.tags === NO_TAGS ? [] : removeMissingNodes(way))),
+      multipolygons: this.assembleMultipolygons(coordinates),
+      restrictions: this.restrictions,
       dataDate: this.dataDate,
     };
   }
 
-  private assembleMultipolygons(
-    coordinates: NodeCoordinates,
-    findNodeIndex: NodeIndexLookup,
-  ): OsmMultipolygon[] {
+  private addNode({ id, lat, lon: lng, tags }: NodeElement): void {
+    if (this.findNodeIndex) throw new Error('a node follows a way; sort the file with osmium sort');
+    if (tags) this.nodes.push({ id, nodeIndex: this.nodeIds.length, lat, lng, tags });
+    this.nodeIds.addValue(id);
+    this.lats.addValue(lat);
+    this.lngs.addValue(lng);
+  }
+
+  private addRestriction(relation: RelationElement): void {
+    this.restrictions.push({
+      fromWayIds: getMemberIds(relation, 'way', ['from']),
+      viaNodeIndex: this.resolveNodes(getMemberIds(relation, 'node', ['via'])).at(0),
+      viaWayIds: getMemberIds(relation, 'way', ['via']),
+      toWayIds: getMemberIds(relation, 'way', ['to']),
+      tags: relation.tags ?? NO_TAGS,
+    });
+  }
+
+  /** Each missing node gets its own negative index, so that ways can still be joined at it. */
+  private resolveNodes(nodeIds: number[]): number[] {
+    const findNodeIndex = (this.findNodeIndex ??= indexNodeIds(this.nodeIds.getValues()));
+    return nodeIds.map((nodeId) => {
+      const index = findNodeIndex(nodeId);
+      return index === MISSING_NODE ? MISSING_NODE - Math.abs(nodeId) : index;
+    });
+  }
+
+  private assembleMultipolygons(coordinates: NodeCoordinates): OsmMultipolygon[] {
     const memberIds = new Set(
       this.areaRelations.flatMap(({ members }) => members.map(({ ref }) => ref)),
     );
-    const nodeIdsByWayId = new Map(
-      this.ways.filter(({ id }) => memberIds.has(id)).map(({ id, refs }) => [id, refs]),
+    const memberWays = new Map(
+      this.ways.filter(({ id }) => memberIds.has(id)).map((way) => [way.id, way.nodeIndexes]),
     );
-    const assembleRings = (wayIds: number[]): number[][] =>
-      joinRings(
-        wayIds.map((id) => nodeIdsByWayId.get(id)).filter((nodeIds) => nodeIds !== undefined),
-      ).flatMap((ring) => closeRing(ring.map(findNodeIndex)));
+    const assembleRings = (relation: RelationElement, roles: string[]): number[][] => {
+      const ways = getMemberIds(relation, 'way', roles).map((id) => memberWays.get(id));
+      return joinRings(ways.filter((way) => way !== undefined)).flatMap(closeRing);
+    };
 
     return this.areaRelations
       .map((relation) => ({
         id: relation.id,
-        tags: relation.tags ?? {},
+        tags: relation.tags ?? NO_TAGS,
         polygons: groupRings(
           coordinates,
-          assembleRings(getMemberIds(relation, 'way', ['outer', ''])),
-          assembleRings(getMemberIds(relation, 'way', ['inner'])),
+          assembleRings(relation, ['outer', '']),
+          assembleRings(relation, ['inner']),
         ),
       }))
       .filter(({ polygons }) => polygons.length > 0);
@@ -93,41 +114,31 @@ function getMemberIds({ members }: RelationElement, type: string, roles: string[
     .map(({ ref }) => ref);
 }
 
-function resolveRestriction(
-  relation: RelationElement,
-  findNodeIndex: NodeIndexLookup,
-): OsmRestriction {
-  return {
-    fromWayIds: getMemberIds(relation, 'way', ['from']),
-    viaNodeIndex: getMemberIds(relation, 'node', ['via']).map(findNodeIndex).at(0),
-    viaWayIds: getMemberIds(relation, 'way', ['via']),
-    toWayIds: getMemberIds(relation, 'way', ['to']),
-    tags: relation.tags ?? {},
-  };
+function isPresent(nodeIndex: number): boolean {
+  return nodeIndex >= 0;
 }
 
 /** An area that the extract cuts is closed along the cut. A line is never joined across a gap. */
-function resolveWay({ id, refs, tags }: WayElement, findNodeIndex: NodeIndexLookup): OsmWay[] {
-  if (!tags || refs.length < 2) return [];
-  const nodeIndexes = refs.map(findNodeIndex);
-  if (!nodeIndexes.includes(MISSING_NODE)) return [{ id, nodeIndexes, tags }];
+function removeMissingNodes(way: OsmWay): OsmWay[] {
+  const { id, nodeIndexes, tags } = way;
+  if (nodeIndexes.every(isPresent)) return [way];
 
-  const isArea = refs[0] === refs.at(-1) && !tags.highway;
+  const isArea = nodeIndexes[0] === nodeIndexes.at(-1) && !tags.highway;
   const parts = isArea ? closeRing(nodeIndexes) : splitAtMissingNodes(nodeIndexes);
   return parts.map((part) => ({ id, nodeIndexes: part, tags }));
 }
 
 /** Returns the ring without its missing nodes, or no ring when fewer than three remain. */
 function closeRing(nodeIndexes: number[]): number[][] {
-  const corners = nodeIndexes.slice(0, -1).filter((index) => index !== MISSING_NODE);
+  const corners = nodeIndexes.slice(0, -1).filter(isPresent);
   return corners.length < 3 ? [] : [[...corners, corners[0]]];
 }
 
 function splitAtMissingNodes(nodeIndexes: number[]): number[][] {
   const parts: number[][] = [[]];
   for (const index of nodeIndexes) {
-    if (index === MISSING_NODE) parts.push([]);
-    else parts[parts.length - 1].push(index);
+    if (isPresent(index)) parts[parts.length - 1].push(index);
+    else parts.push([]);
   }
   return parts.filter((part) => part.length > 1);
 }

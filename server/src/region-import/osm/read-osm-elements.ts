@@ -3,6 +3,7 @@ import { stat } from 'node:fs/promises';
 import type { TransformCallback } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { getHeapStatistics } from 'node:v8';
 
 import { OSMTransform } from 'osm-pbf-parser-node';
 
@@ -10,12 +11,15 @@ import { OSM_TAG_KEYS, type OsmTags } from './osm-tags.ts';
 
 const SIGNATURE = 'OSMHeader';
 const SIGNATURE_END_OFFSET = 32;
-const READ_CHUNK_BYTES = 256 * 1024;
+/** The heap that an import needs for each byte of a city's file. */
+const HEAP_BYTES_PER_FILE_BYTE = 16;
+const BYTES_PER_MB = 1_000_000;
 
-export interface WayElement {
-  type: 'way';
+export interface NodeElement {
+  type: 'node';
   id: number;
-  refs: number[];
+  lat: number;
+  lon: number;
   tags?: OsmTags;
 }
 
@@ -28,8 +32,8 @@ export interface RelationElement {
 
 export type OsmElement =
   | { type?: undefined; osmosis_replication_timestamp: number }
-  | { type: 'node'; id: number; lat: number; lon: number; tags?: OsmTags }
-  | WayElement
+  | NodeElement
+  | { type: 'way'; id: number; refs: number[]; tags?: OsmTags }
   | RelationElement;
 
 /** Turns the exceptions of `OSMTransform`, which would be uncaught, into stream errors. */
@@ -51,6 +55,15 @@ class OsmDecoder extends OSMTransform {
   }
 }
 
+function assertFitsInHeap(fileBytes: number): void {
+  const maxBytes = getHeapStatistics().heap_size_limit / HEAP_BYTES_PER_FILE_BYTE;
+  if (fileBytes <= maxBytes) return;
+  throw new Error(
+    `the file exceeds the ${Math.floor(maxBytes / BYTES_PER_MB)} MB that fit in Node's heap; ` +
+      'crop it with osmium extract, or raise --max-old-space-size in NODE_OPTIONS',
+  );
+}
+
 /** Streams the header and every element of an .osm.pbf file to `onElement`. */
 export async function readOsmElements(
   path: string,
@@ -61,7 +74,9 @@ export async function readOsmElements(
   if (!firstBytes.includes(SIGNATURE)) throw new Error('the file is not in the .osm.pbf format');
 
   const { size } = await stat(path);
-  const file = createReadStream(path, { highWaterMark: READ_CHUNK_BYTES });
+  assertFitsInHeap(size);
+
+  const file = createReadStream(path);
   const keys = [...OSM_TAG_KEYS];
   const decoder = new OsmDecoder({ withTags: { node: keys, way: keys, relation: keys } });
   await pipeline(file, decoder, async (blocks: AsyncIterable<OsmElement[]>) => {

@@ -1,19 +1,19 @@
 import type { LatLng } from '../../../../core/geo/lat-lng.ts';
-import { listRiddenAttributes, type DraftSegment } from '../network/draft-segment.ts';
+import type { NetworkSegment } from '../../../../core/graph/street-network.ts';
+import { listRiddenAttributes } from '../network/draft-segment.ts';
 import { computeMean, sampleLine } from '../spatial/line-samples.ts';
 import { indexPoints } from '../spatial/point-index.ts';
 import { raiseRisk } from './way-risk.ts';
 
 const CRASH_RADIUS_M = 30;
 /** The share of the gap to risk 1 that each crash closes. */
-const GAP_SHARE_PER_CRASH = 0.15;
+const GAP_SHARE_PER_CRASH = 0.3;
 
 /** Raises the risk around crash sites. A segment takes the mean over its length. */
-export function addCrashRisk(segments: DraftSegment[], crashSites: LatLng[]): void {
+export function addCrashRisk(segments: NetworkSegment[], crashSites: LatLng[]): void {
   const findCrashes = indexPoints(crashSites);
 
   for (const segment of segments) {
-    if (segment.properties.level === 'tunnel') continue;
     const crashesBySample = sampleLine(segment.points).map(({ point }) =>
       findCrashes(point, CRASH_RADIUS_M),
     );

@@ -1,6 +1,6 @@
 import { measurePolyline, slicePolyline } from '../../../../core/geo/polyline.ts';
 import type { DirectedAttributes } from '../../../../core/graph/street-network.ts';
-import { Adjacency, getDirectionFrom, getOtherNode } from '../network/adjacency.ts';
+import { Adjacency, getDirectionFrom, getOtherNode, touchesAny } from '../network/adjacency.ts';
 import type { DraftSegment } from '../network/draft-segment.ts';
 import type { Link } from '../network/link.ts';
 import type { TrafficSignals } from '../network/traffic-signals.ts';
@@ -21,11 +21,15 @@ export function findUnsignalledCrossings(
   country: Country,
   signals: TrafficSignals,
 ): Set<number> {
-  const calmLinks = new Adjacency(links.filter(({ profile }) => !profile.properties.isBusyRoad));
-  const nodes = extract.ways
-    .filter(({ tags }) => isBusyRoad(tags, country) && !isRoundabout(tags))
-    .flatMap(({ nodeIndexes }) => nodeIndexes)
-    .filter((node) => calmLinks.getEdges(node).length > 1);
+  const busyNodes = new Set(
+    extract.ways
+      .filter(({ tags }) => isBusyRoad(tags, country) && !isRoundabout(tags))
+      .flatMap(({ nodeIndexes }) => nodeIndexes),
+  );
+  const approaches = new Adjacency(
+    links.filter((link) => !link.profile.properties.isBusyRoad && touchesAny(link, busyNodes)),
+  );
+  const nodes = [...busyNodes].filter((node) => approaches.getEdges(node).length > 1);
   const points = getPoints(extract.coordinates, nodes);
   return new Set(nodes.filter((_, index) => !signals.isSignalled(points[index])));
 }
@@ -42,7 +46,7 @@ export function addCrossingRisk(
   function markApproach(segment: DraftSegment, node: number, remainingM: number): void {
     const { lengthM } = measurePolyline(segment.points);
     const attributes = segment[reverseDirection(getDirectionFrom(segment, node))];
-    if (!attributes || attributes.isPushed || isMarked(attributes)) return;
+    if (!attributes || isMarked(attributes)) return;
 
     if (lengthM >= remainingM + MIN_REMAINDER_M) {
       adjacency.removeEdge(segment);
@@ -51,7 +55,12 @@ export function addCrossingRisk(
       adjacency.addEdge(remainder);
       segments.push(remainder);
     }
-    raiseRisk(attributes, CROSSING_INCREASE, createMappedReason('unsignalled-crossing'));
+    // A pushed approach keeps its fixed risk, but the route still lists the crossing.
+    raiseRisk(
+      attributes,
+      attributes.isPushed ? 0 : CROSSING_INCREASE,
+      createMappedReason('unsignalled-crossing'),
+    );
 
     const previousNode = getOtherNode(segment, node);
     const previous = adjacency.getEdges(previousNode).filter((other) => other !== segment);

@@ -129,7 +129,7 @@ describe('crash records', () => {
   }
 
   it('each close a share of the gap to risk 1', () => {
-    expect(assessStreet('0,0 20,0', '10,0 10,5')?.risk).toBeCloseTo(1 - 0.85 * 0.85 ** 2);
+    expect(assessStreet('0,0 20,0', '10,0 10,5')?.risk).toBeCloseTo(1 - 0.85 * 0.7 ** 2);
   });
 
   it('are counted in the reason', () => {
