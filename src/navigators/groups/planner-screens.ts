@@ -1,1 +1,3 @@
-export const plannerScreens = {};
+import { RoutePlannerScreen } from '../../screens/planner/RoutePlannerScreen.tsx';
+
+export const plannerScreens = { RoutePlanner: RoutePlannerScreen };
