@@ -29,6 +29,7 @@ export function createTestServices(server: InMemoryServer): TestServices {
     tokenStorage: fakeTokenStorage,
     location: new FakeLocation(),
     speech: createFakeSpeech(),
+    sharing: { shareFile: jest.fn(() => Promise.resolve()) },
     MapView: FakeMapView,
     openSystemSettings: jest.fn(() => Promise.resolve()),
   };

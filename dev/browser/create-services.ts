@@ -9,6 +9,7 @@ import { createConnectivity } from '../../src/services/connectivity/connectivity
 import { createFakeFileStorage } from '../../test/fakes/fake-file-storage.ts';
 import { FakeLocation } from '../../test/fakes/fake-location.ts';
 import { fakeTokenStorage } from '../../test/fakes/fake-token-storage.ts';
+import { browserSharing } from './browser-sharing.ts';
 import { browserSpeech } from './browser-speech.ts';
 import { BrowserMapView } from './map/BrowserMapView.tsx';
 
@@ -26,6 +27,7 @@ export function createServices(): AppServices {
     tokenStorage: fakeTokenStorage,
     location: new FakeLocation(),
     speech: browserSpeech,
+    sharing: browserSharing,
     MapView: BrowserMapView,
     openSystemSettings: async () =>
       showToast('On a phone, this opens the system settings.', 'info'),

@@ -2,6 +2,7 @@ import type { Connectivity } from './connectivity/connectivity.ts';
 import type { FileStorage } from './files/file-storage.ts';
 import type { LocationService } from './location/location-service.ts';
 import type { MapAdapter } from './map/map-adapter.ts';
+import type { Sharing } from './sharing/sharing.ts';
 import type { SpeechService } from './speech/speech-service.ts';
 import type { TokenStorage } from './token-storage/token-storage.ts';
 
@@ -14,6 +15,7 @@ export interface AppServices {
   tokenStorage: TokenStorage;
   location: LocationService;
   speech: SpeechService;
+  sharing: Sharing;
   MapView: MapAdapter;
   openSystemSettings: () => Promise<void>;
 }

@@ -5,6 +5,7 @@ import { createDeviceConnectivity } from './connectivity/device-connectivity.ts'
 import { deviceFileStorage } from './files/device-file-storage.ts';
 import { createDeviceLocation } from './location/device-location.ts';
 import { DeviceMapView } from './map/DeviceMapView.tsx';
+import { deviceSharing } from './sharing/device-sharing.ts';
 import { deviceSpeech } from './speech/device-speech.ts';
 import { deviceTokenStorage } from './token-storage/device-token-storage.ts';
 
@@ -17,6 +18,7 @@ export function createDeviceServices(apiBaseUrl: string): AppServices {
     tokenStorage: deviceTokenStorage,
     location: createDeviceLocation(),
     speech: deviceSpeech,
+    sharing: deviceSharing,
     MapView: DeviceMapView,
     openSystemSettings: () => Linking.openSettings(),
   };
