@@ -89,14 +89,11 @@ export function getEndNode(graph: SegmentColumns, directedSegment: number): numb
   return graph.directedStartNodes[reverseDirection(directedSegment)];
 }
 
-/** Returns the direction of travel at the start of `directedSegment`, in degrees. */
-export function getStartBearing(graph: SegmentColumns, directedSegment: number): number {
-  return (graph.directedStartBearings[directedSegment] * 360) / BEARING_STEP_COUNT;
-}
-
-/** Returns the direction of travel at the end of `directedSegment`, in degrees. */
-export function getEndBearing(graph: SegmentColumns, directedSegment: number): number {
-  return (getStartBearing(graph, reverseDirection(directedSegment)) + 180) % 360;
+/** Returns the clockwise turn from one directed segment into the next, in [-180, 180) degrees. */
+export function getTurnAngle(graph: SegmentColumns, from: number, to: number): number {
+  const bearings = graph.directedStartBearings;
+  const steps = (bearings[to] - bearings[reverseDirection(from)]) & (BEARING_STEP_COUNT - 1);
+  return steps * (360 / BEARING_STEP_COUNT) - 180;
 }
 
 /** Returns the open directed segments that start at `node`. */

@@ -1,8 +1,7 @@
 import { DECIMETRES_PER_METRE } from '../../graph/points.ts';
-import { reverseDirection, toSegment } from '../../graph/segments.ts';
+import { getTurnAngle, reverseDirection, toSegment } from '../../graph/segments.ts';
 import {
   ACCESS,
-  BEARING_STEP_COUNT,
   SEGMENT_FLAGS,
   type SegmentColumns,
   type StreetGraph,
@@ -37,15 +36,6 @@ const NEAR_SIDE_TURN_S = 3;
 const FAR_SIDE_TURN_S = 6;
 export const U_TURN_S = 10;
 
-/** Time of a turn by its angle in bearing steps, towards the side that traffic keeps to. */
-const TURN_DURATIONS_S = new Uint8Array(BEARING_STEP_COUNT).map((_, step) => {
-  const nearSideDegrees = (step * 360) / BEARING_STEP_COUNT;
-  const degrees = Math.min(nearSideDegrees, 360 - nearSideDegrees);
-  if (degrees < MIN_TURN_DEGREES) return 0;
-  if (degrees >= MIN_U_TURN_DEGREES) return U_TURN_S;
-  return nearSideDegrees < 180 ? NEAR_SIDE_TURN_S : FAR_SIDE_TURN_S;
-});
-
 export function getClimbM(graph: SegmentColumns, directedSegment: number): number {
   return graph.directedClimbsDm[directedSegment] / DECIMETRES_PER_METRE;
 }
@@ -79,8 +69,9 @@ export function getDurationS(
 
 /** Returns the time to turn from the end of one directed segment into the next. */
 export function getTurnDurationS(graph: StreetGraph, from: number, to: number): number {
-  const bearings = graph.directedStartBearings;
-  const clockwiseSteps = bearings[to] - bearings[reverseDirection(from)] - BEARING_STEP_COUNT / 2;
-  const nearSideSteps = graph.metadata.drivingSide === 'right' ? clockwiseSteps : -clockwiseSteps;
-  return TURN_DURATIONS_S[nearSideSteps & (BEARING_STEP_COUNT - 1)];
+  const angle = getTurnAngle(graph, from, to);
+  if (angle > -MIN_TURN_DEGREES && angle < MIN_TURN_DEGREES) return 0;
+  if (angle <= -MIN_U_TURN_DEGREES || angle >= MIN_U_TURN_DEGREES) return U_TURN_S;
+  const side = angle > 0 ? 'right' : 'left';
+  return side === graph.metadata.drivingSide ? NEAR_SIDE_TURN_S : FAR_SIDE_TURN_S;
 }

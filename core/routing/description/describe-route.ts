@@ -1,3 +1,5 @@
+import { flatten } from 'es-toolkit';
+
 import { computeChecksum } from '../../binary/checksum.ts';
 import { BUSY_RISK_BAND, getRiskBand, RISK_BANDS } from '../../graph/risk.ts';
 import { isPushed } from '../../graph/segments.ts';
@@ -18,7 +20,7 @@ export function describeRoute(
   conditions: RideConditions,
 ): Route {
   const path = traceRoutePath(graph, legs, conditions);
-  const sections = path.legs.flat();
+  const sections = flatten(path.legs);
   const { endM, endS } = sections[sections.length - 1];
   const stretches = listStretches(graph, sections);
   const riskBandsM = RISK_BANDS.map((): number => 0);
@@ -73,7 +75,10 @@ function computeAverageRisk(sections: readonly RouteSection[]): number {
 
 /** The same path has the same hash on the server and in a pack. */
 function computePathHash(graph: StreetGraph, sections: readonly RouteSection[]): string {
-  const ids = new Uint32Array(sections.map(({ segment }) => graph.segmentIds[segment]));
-  const offsetsM = new Float32Array(sections.map(({ endM }) => endM));
-  return [ids, offsetsM].map((values) => computeChecksum(values).toString(36)).join('');
+  const words = new Uint32Array(2 * sections.length);
+  sections.forEach(({ segment, endM }, index) => {
+    words[2 * index] = graph.segmentIds[segment];
+    words[2 * index + 1] = endM;
+  });
+  return computeChecksum(words).toString(36);
 }

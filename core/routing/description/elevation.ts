@@ -1,3 +1,5 @@
+import { clamp, range, round } from 'es-toolkit';
+
 import { interpolateValue } from '../../graph/interpolate-value.ts';
 import type { ElevationSample, Route } from '../route.ts';
 import type { RoutePath } from './route-path.ts';
@@ -10,43 +12,43 @@ const MAX_PROFILE_INTERVAL_COUNT = 80;
 
 type ElevationFields = Pick<Route, 'climbM' | 'descentM' | 'maxGradientPct' | 'elevationProfile'>;
 
-export function describeElevation(
-  { line, elevationsM }: RoutePath,
-  lengthM: number,
-): ElevationFields {
-  const getElevationM = (offsetM: number): number =>
-    interpolateValue(line.offsetsM, elevationsM, offsetM);
-
+export function describeElevation(path: RoutePath, lengthM: number): ElevationFields {
+  const { elevationsM } = path;
   let climbM = 0;
   for (let index = 1; index < elevationsM.length; index++) {
     climbM += Math.max(elevationsM[index] - elevationsM[index - 1], 0);
   }
   const netRiseM = elevationsM[elevationsM.length - 1] - elevationsM[0];
-
-  let maxChangeM = 0;
-  for (let startM = 0; startM < lengthM; startM += GRADIENT_STEP_M) {
-    const changeM = getElevationM(startM + GRADIENT_WINDOW_M) - getElevationM(startM);
-    maxChangeM = Math.max(maxChangeM, Math.abs(changeM));
-  }
-
-  const intervalCount = Math.min(
-    Math.floor(lengthM / MIN_PROFILE_SPACING_M) || 1,
-    MAX_PROFILE_INTERVAL_COUNT,
-  );
-  const elevationProfile: ElevationSample[] = [];
-  for (let index = 0; index <= intervalCount; index++) {
-    const distM = lengthM * (index / intervalCount);
-    elevationProfile.push({ distM: Math.round(distM), elevM: roundToTenth(getElevationM(distM)) });
-  }
-
   return {
     climbM: Math.round(climbM),
     descentM: Math.max(Math.round(climbM) - Math.round(netRiseM), 0),
-    maxGradientPct: roundToTenth((100 * maxChangeM) / GRADIENT_WINDOW_M),
-    elevationProfile,
+    maxGradientPct: round(100 * measureMaxGradient(path, lengthM), 1),
+    elevationProfile: sampleProfile(path, lengthM),
   };
 }
 
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
+/** Counts descents too. */
+function measureMaxGradient({ line, elevationsM }: RoutePath, lengthM: number): number {
+  const samplesM: number[] = [];
+  let maxChangeM = 0;
+  for (let offsetM = 0; offsetM < lengthM + GRADIENT_STEP_M; offsetM += GRADIENT_STEP_M) {
+    const windowStart = Math.max(samplesM.length - GRADIENT_WINDOW_M / GRADIENT_STEP_M, 0);
+    const elevationM = interpolateValue(line.offsetsM, elevationsM, offsetM);
+    samplesM.push(elevationM);
+    maxChangeM = Math.max(maxChangeM, Math.abs(elevationM - samplesM[windowStart]));
+  }
+  return maxChangeM / GRADIENT_WINDOW_M;
+}
+
+function sampleProfile({ line, elevationsM }: RoutePath, lengthM: number): ElevationSample[] {
+  const intervalCount = clamp(
+    Math.floor(lengthM / MIN_PROFILE_SPACING_M),
+    1,
+    MAX_PROFILE_INTERVAL_COUNT,
+  );
+  return range(intervalCount + 1).map((index) => {
+    const distM = lengthM * (index / intervalCount);
+    const elevM = interpolateValue(line.offsetsM, elevationsM, distM);
+    return { distM: Math.round(distM), elevM: round(elevM, 1) };
+  });
 }

@@ -1,9 +1,7 @@
-import { measureTurnAngle } from '../../geo/distance.ts';
 import {
-  getEndBearing,
   getEndNode,
-  getStartBearing,
   getStreetName,
+  getTurnAngle,
   getWayKind,
   isPushed,
   isRoundabout,
@@ -20,11 +18,16 @@ const MAX_SLIGHT_ANGLE = 55;
 const MAX_NORMAL_ANGLE = 130;
 const MAX_SHARP_ANGLE = 165;
 
-/** A branch that leaves within this angle of the route could be mistaken for it. */
-const MAX_FORK_ANGLE = 50;
-
 /** A branch that bends this much more than the route is clearly the side road. */
 const MIN_SIDE_BRANCH_MARGIN = 20;
+
+interface Junction {
+  from: number;
+  to: number;
+  angle: number;
+  /** The other exits that are about as straight as the route, or straighter. */
+  rivals: number[];
+}
 
 /** Returns the maneuver for a clockwise change of direction in degrees. */
 export function classifyAngle(angle: number): Maneuver {
@@ -43,35 +46,44 @@ export function classifyJunction(
   to: number,
 ): Maneuver | undefined {
   if (to === reverseDirection(from)) return 'u-turn';
-  const getAngle = (exit: number): number =>
-    measureTurnAngle(getEndBearing(graph, from), getStartBearing(graph, exit));
-  const isPlausible = (exit: number): boolean => !isPushed(graph, exit) || isPushed(graph, to);
-  const branches = listExits(graph, getEndNode(graph, from)).filter(
-    (exit) => exit !== to && exit !== reverseDirection(from),
+  const angle = getTurnAngle(graph, from, to);
+  const rivals = listExits(graph, getEndNode(graph, from)).filter(
+    (exit) =>
+      exit !== to &&
+      exit !== reverseDirection(from) &&
+      Math.abs(getTurnAngle(graph, from, exit)) < Math.abs(angle) + MIN_SIDE_BRANCH_MARGIN,
   );
-  const angle = getAngle(to);
-  const staysOnWay = isSameWay(graph, from, to);
+  const junction = { from, to, angle, rivals };
+  if (Math.abs(angle) > MAX_STRAIGHT_ANGLE) return classifyTurn(graph, junction);
+  return rivals.length > 0 ? classifyFork(graph, junction) : undefined;
+}
 
-  if (Math.abs(angle) > MAX_STRAIGHT_ANGLE) {
-    const isSlight = Math.abs(angle) <= MAX_SLIGHT_ANGLE;
-    const isRival = (exit: number): boolean =>
-      (isPlausible(exit) || !isSlight) &&
-      Math.abs(getAngle(exit)) < Math.abs(angle) + MIN_SIDE_BRANCH_MARGIN;
-    const isBend = (staysOnWay || isSlight) && !branches.some(isRival);
-    return isBend ? undefined : classifyAngle(angle);
-  }
+function classifyTurn(graph: StreetGraph, junction: Junction): Maneuver | undefined {
+  const { from, to, angle, rivals } = junction;
+  const isBend =
+    Math.abs(angle) <= MAX_SLIGHT_ANGLE
+      ? listPlausibleRivals(graph, junction).length === 0
+      : rivals.length === 0 && isSameWay(graph, from, to);
+  return isBend ? undefined : classifyAngle(angle);
+}
 
-  const rivalAngles = branches
-    .filter(isPlausible)
-    .filter((exit) => {
-      const margin = staysOnWay && !isSameWay(graph, from, exit) ? 0 : MIN_SIDE_BRANCH_MARGIN;
-      return Math.abs(getAngle(exit)) < Math.abs(angle) + margin;
-    })
-    .map(getAngle)
-    .filter((rivalAngle) => Math.abs(rivalAngle - angle) <= MAX_FORK_ANGLE);
+function classifyFork(graph: StreetGraph, junction: Junction): Maneuver | undefined {
+  const { from, to, angle } = junction;
+  const isSideRoad = (exit: number): boolean =>
+    isSameWay(graph, from, to) &&
+    !isSameWay(graph, from, exit) &&
+    Math.abs(getTurnAngle(graph, from, exit)) >= Math.abs(angle);
+  const rivalAngles = listPlausibleRivals(graph, junction)
+    .filter((exit) => !isSideRoad(exit))
+    .map((exit) => getTurnAngle(graph, from, exit));
   if (rivalAngles.length === 0) return undefined;
   if (rivalAngles.every((rivalAngle) => rivalAngle > angle)) return 'keep-left';
   return rivalAngles.every((rivalAngle) => rivalAngle < angle) ? 'keep-right' : 'continue';
+}
+
+/** A rider who stays on the bike does not mistake a footway for the route. */
+function listPlausibleRivals(graph: StreetGraph, { to, rivals }: Junction): number[] {
+  return isPushed(graph, to) ? rivals : rivals.filter((exit) => !isPushed(graph, exit));
 }
 
 /** Returns true if a bike can be ridden out of the roundabout at the end of `directedSegment`. */

@@ -68,6 +68,16 @@ describe('turns', () => {
     ).toEqual([`${phrase} onto the path`]);
   });
 
+  it('names the side at a symmetric fork', () => {
+    expect(
+      listInstructions([
+        { path: '0,0 0,100' },
+        { path: '0,100 50,187' },
+        { path: '0,100 -50,187' },
+      ]),
+    ).toEqual(['Keep left onto the street']);
+  });
+
   it('announces a turn where only a footway continues straight', () => {
     expect(
       listInstructions([

@@ -40,9 +40,15 @@ export class LegSearch {
     labels.clearLabels();
     for (const { directedSegment } of query.goals) labels.goalFlags[directedSegment] = 1;
     for (const start of query.starts) this.addStart(start);
-    this.expandEdges();
+    if (query.goals.some((goal) => this.canEnterGoal(goal))) this.expandEdges();
     for (const { directedSegment } of query.goals) labels.goalFlags[directedSegment] = 0;
     return this.traceLeg();
+  }
+
+  /** Saves searching the whole graph for a destination on an excluded segment. */
+  private canEnterGoal({ directedSegment, fraction }: Anchor): boolean {
+    const traversal = { directedSegment, startFraction: 0, endFraction: fraction };
+    return !this.query.exclusions.excludesTraversal(traversal);
   }
 
   private addStart({ directedSegment, fraction, isAgainstHeading }: Anchor): void {

@@ -22,6 +22,8 @@ const MAX_SNAP_DISTANCE_M = 1_000;
 /** A position this close to a junction is the junction. */
 const JUNCTION_TOLERANCE_M = 0.5;
 
+const MIN_TURN_AROUND_DEGREES = 120;
+
 // A street is chosen by its distance plus these penalties.
 const NOT_RIDEABLE_PENALTY_M = 250;
 const UNPAVED_PENALTY_M = 75;
@@ -113,7 +115,8 @@ function listAnchors(graph: StreetGraph, position: Projection, heading?: number)
     directedSegment,
     fraction: isForward(directedSegment) ? position.fraction : 1 - position.fraction,
     isAgainstHeading:
-      heading !== undefined && measureDeviation(position, directedSegment, heading) > 120,
+      heading !== undefined &&
+      measureDeviation(position, directedSegment, heading) > MIN_TURN_AROUND_DEGREES,
   }));
 }
 

@@ -1,5 +1,5 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { Type } from 'class-transformer';
+import { Transform, Type } from 'class-transformer';
 import {
   ArrayMaxSize,
   ArrayMinSize,
@@ -10,6 +10,7 @@ import {
   IsNumber,
   IsObject,
   IsOptional,
+  Matches,
   Max,
   Min,
   ValidateNested,
@@ -27,6 +28,9 @@ import {
   type RouteRequest,
 } from '../../../../core/routing/route-request.ts';
 import { LatLngDto } from '../../common/dto/lat-lng.dto.ts';
+
+/** ISO 8601 also has week and ordinal dates, which `Date` cannot parse. */
+const CALENDAR_DATE_PREFIX = /^\d{4}-\d{2}-\d{2}/;
 
 export class AvoidedStretchDto implements AvoidedStretch {
   /** A part of an earlier route's polyline. */
@@ -59,6 +63,7 @@ export class RouteRequestDto implements RouteRequest {
 
   /** ISO 8601. Without it the route is planned for daylight. */
   @IsOptional()
+  @Matches(CALENDAR_DATE_PREFIX, { message: '$property must start with a YYYY-MM-DD date' })
   @IsISO8601({ strict: true })
   departAt?: string;
 
@@ -87,6 +92,7 @@ export class RouteRequestDto implements RouteRequest {
 
   /** Direction of travel at the origin, in degrees from north. */
   @IsOptional()
+  @Transform(({ value }) => value ?? undefined)
   @Min(0)
   @Max(360)
   @IsNumber()
@@ -94,6 +100,7 @@ export class RouteRequestDto implements RouteRequest {
 
   /** ISO 8601. Set by a reroute, so that a ride that began on Cool finishes on Cool. */
   @IsOptional()
+  @Matches(CALENDAR_DATE_PREFIX, { message: '$property must start with a YYYY-MM-DD date' })
   @IsISO8601({ strict: true })
   rideStartedAt?: string;
 }
