@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
+import { Logger } from '@nestjs/common';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { SAMPLE_REGION } from '../dev/sample-region/import-sample-region.ts';
 import type { RegionSources } from '../src/region-import/build-region-data.ts';
 import { importRegion } from '../src/region-import/import-region.ts';
 import { RegionsRepository } from '../src/regions/regions.repository.ts';
+import { RegionsService } from '../src/regions/regions.service.ts';
 import { writeTemporaryFile } from './temporary-files.ts';
 import { setUpTestServer } from './test-server.ts';
 
@@ -42,6 +44,14 @@ describe('an imported region', () => {
         hasCrashData: false,
       },
     ]);
+  });
+
+  it('is found only for points that all lie inside it', () => {
+    const regions = server.app.get(RegionsService);
+    const [{ center }] = regions.listRegions();
+
+    expect(regions.findRegionAt(center)?.id).toBe('helsinki');
+    expect(regions.findRegionAt(center, { lat: 52.5, lng: 13.4 })).toBeUndefined();
   });
 });
 
@@ -100,5 +110,18 @@ describe('a second import of the same name', () => {
 
     const { importId } = (await pendingImport).region;
     expect(await fetchRegions()).toMatchObject([{ id: 'helsinki', importId, hasElevation: false }]);
+  });
+
+  it('does not displace the loaded region when its graph is unreadable', async () => {
+    const previousRegions = await fetchRegions();
+    const logError = vi.spyOn(Logger.prototype, 'error').mockReturnValue();
+    onTestFinished(() => logError.mockRestore());
+    await server.database.query('DELETE FROM region_artifacts');
+    await server.database.query('UPDATE regions SET import_id = gen_random_uuid()');
+
+    await server.app.get(RegionsService).reloadRegions();
+
+    expect(await fetchRegions()).toEqual(previousRegions);
+    expect(logError).toHaveBeenCalledWith(expect.stringContaining('helsinki failed to load'));
   });
 });

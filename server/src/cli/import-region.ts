@@ -1,4 +1,3 @@
-import { SingleBar } from 'cli-progress';
 import { program } from 'commander';
 
 import { readCrashFile } from '../region-import/crashes/read-crash-file.ts';
@@ -8,6 +7,7 @@ import { importRegion } from '../region-import/import-region.ts';
 import { collectUserPaths, resolveUserPath } from './resolve-user-path.ts';
 import { runProgram } from './run-program.ts';
 import { runWithDatabase } from './run-with-database.ts';
+import { runWithProgress } from './run-with-progress.ts';
 
 const options = program
   .name('import:region')
@@ -30,11 +30,7 @@ await runProgram(() =>
       crashSites: crashFiles?.flatMap(({ records }) => records),
     };
 
-    const bar = new SingleBar({ format: '{bar} {percentage}% {stage}', noTTYOutput: true });
-    bar.start(1, 0, { stage: 'Reading the map' });
-    const result = await importRegion(database, sources, (stage, fraction) =>
-      bar.update(fraction, { stage }),
-    ).finally(() => bar.stop());
-    console.log(formatImportSummary(result, crashFiles));
+    const data = await runWithProgress((onProgress) => importRegion(database, sources, onProgress));
+    console.log(formatImportSummary(data, crashFiles));
   }),
 );

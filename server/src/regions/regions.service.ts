@@ -1,4 +1,5 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
 
 import { containsPoint } from '../../../core/geo/bounding-box.ts';
 import { measureDistanceM } from '../../../core/geo/distance.ts';
@@ -6,6 +7,9 @@ import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import { DatabaseListener } from '../database/database-listener.ts';
 import type { RegionDto } from './dto/region.dto.ts';
 import { REGIONS_CHANNEL, RegionsRepository } from './regions.repository.ts';
+
+/** An import notifies the servers at once. The interval only retries a load that failed. */
+const RELOAD_INTERVAL_MS = 60_000;
 
 /** Returns the decoded artifact of a region that `RegionsService` returned. */
 export type ArtifactGetter<Artifact> = (region: RegionDto) => Artifact;
@@ -65,6 +69,7 @@ export class RegionsService implements OnModuleInit, OnModuleDestroy {
   }
 
   /** Loads the imports that this instance has not seen. Concurrent calls run in order. */
+  @Interval(RELOAD_INTERVAL_MS)
   reloadRegions(): Promise<void> {
     const reload = this.pendingReload.then(() => this.loadChangedRegions());
     this.pendingReload = Promise.allSettled([reload]);

@@ -12,6 +12,7 @@ describe('parseCrashCsv', () => {
     ['other names, order and case', 'id, Latitude (deg) ,LNG\n7,52.5,13.4'],
     ['semicolons and decimal commas', 'XGCSWGS84;YGCSWGS84\r\n13,4;52,5\r\n'],
     ['quoted decimal commas', '"lon","lat"\n"13,4","52,5"'],
+    ['degree signs and full-width digits', 'lon,lat\n13.4°,５２.５'],
     ['tabs', 'lon\tlat\n13.4\t52.5'],
     ['a byte-order mark', '\ufefflon,lat\n13.4,52.5'],
     ['empty rows', '\nlon,lat\n\n,\n13.4,52.5\n , \n'],

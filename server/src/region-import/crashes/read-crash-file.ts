@@ -96,6 +96,6 @@ function parseRecord(cells: string[], header: Header): CrashRecord | undefined {
 }
 
 function parseDegrees(cell = ''): number {
-  const text = cell.trim().replace(',', '.').replace('−', '-');
+  const text = cell.normalize('NFKC').replace(',', '.').replace('−', '-').replace('°', '').trim();
   return text === '' ? NaN : Number(text);
 }

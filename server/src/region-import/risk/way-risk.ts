@@ -31,7 +31,8 @@ const MIXED_TRAFFIC_RISKS: Record<RoadClass, number[]> = {
   motorway: [1, 1, 1, 1, 1],
 };
 const MULTIPLE_LANES_RISK = 0.9;
-const CALM_MULTIPLE_LANES_RISK = 0.5;
+/** On a calm street, a second lane is usually a short turn lane. */
+const TURN_LANE_RISK = 0.5;
 const PAINTED_LANE_REDUCTION = 0.1;
 const MIN_PAINTED_LANE_RISK = 0.3;
 const DOOR_ZONE_INCREASES = { throughRoad: 0.08, otherRoad: 0.03 };
@@ -98,8 +99,9 @@ function assessMixedTraffic(
 
   const lanes = getMultipleLanes(tags, direction);
   if (lanes) {
+    const isTurnLane = isCalm && lanes.value < 4;
     return {
-      risk: Math.max(risk, isCalm ? CALM_MULTIPLE_LANES_RISK : MULTIPLE_LANES_RISK),
+      risk: Math.max(risk, isTurnLane ? TURN_LANE_RISK : MULTIPLE_LANES_RISK),
       reasons: [speedReason, { code: 'lane-count', ...lanes }],
     };
   }
