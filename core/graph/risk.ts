@@ -13,3 +13,8 @@ export function getRiskBand(risk: number): RiskBand {
   if (risk >= 0.4) return 2;
   return risk >= 0.2 ? 1 : 0;
 }
+
+/** `meanRisk` is weighted by length. */
+export function computeSafetyScore(meanRisk: number): number {
+  return Math.round(100 * (1 - meanRisk));
+}

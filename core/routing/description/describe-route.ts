@@ -1,7 +1,7 @@
 import { flatten } from 'es-toolkit';
 
 import { computeChecksum } from '../../binary/checksum.ts';
-import { BUSY_RISK_BAND, getRiskBand, RISK_BANDS } from '../../graph/risk.ts';
+import { BUSY_RISK_BAND, computeSafetyScore, getRiskBand, RISK_BANDS } from '../../graph/risk.ts';
 import { isPushed } from '../../graph/segments.ts';
 import type { StreetGraph } from '../../graph/street-graph.ts';
 import type { RideConditions } from '../costs/ride-conditions.ts';
@@ -33,7 +33,7 @@ export function describeRoute(
     polyline: [...path.line.points],
     distanceM: Math.round(endM),
     durationS: Math.round(endS),
-    safetyScore: Math.round(100 * (1 - computeAverageRisk(sections))),
+    safetyScore: computeSafetyScore(computeMeanRisk(sections)),
     riskBandsM,
     busyRoadM: riskBandsM.slice(BUSY_RISK_BAND).reduce((sum, bandM) => sum + bandM),
     ...(hasElevation
@@ -67,7 +67,7 @@ function listStretches(graph: StreetGraph, sections: readonly RouteSection[]): R
   return stretches;
 }
 
-function computeAverageRisk(sections: readonly RouteSection[]): number {
+function computeMeanRisk(sections: readonly RouteSection[]): number {
   const lengthM = sections[sections.length - 1].endM;
   if (lengthM === 0) return sections[0].risk;
   return sections.reduce((sum, each) => sum + each.risk * (each.endM - each.startM), 0) / lengthM;

@@ -10,9 +10,10 @@ const GRADIENT_STEP_M = 25;
 const MIN_PROFILE_SPACING_M = 25;
 const MAX_PROFILE_INTERVAL_COUNT = 80;
 
+type ElevatedLine = Pick<RoutePath, 'line' | 'elevationsM'>;
 type ElevationFields = Pick<Route, 'climbM' | 'descentM' | 'maxGradientPct' | 'elevationProfile'>;
 
-export function describeElevation(path: RoutePath, lengthM: number): ElevationFields {
+export function describeElevation(path: ElevatedLine, lengthM: number): ElevationFields {
   const { elevationsM } = path;
   let climbM = 0;
   for (let index = 1; index < elevationsM.length; index++) {
@@ -28,7 +29,7 @@ export function describeElevation(path: RoutePath, lengthM: number): ElevationFi
 }
 
 /** Counts descents too. */
-function measureMaxGradient({ line, elevationsM }: RoutePath, lengthM: number): number {
+function measureMaxGradient({ line, elevationsM }: ElevatedLine, lengthM: number): number {
   const samplesM: number[] = [];
   let maxChangeM = 0;
   for (let offsetM = 0; offsetM < lengthM + GRADIENT_STEP_M; offsetM += GRADIENT_STEP_M) {
@@ -40,7 +41,7 @@ function measureMaxGradient({ line, elevationsM }: RoutePath, lengthM: number): 
   return maxChangeM / GRADIENT_WINDOW_M;
 }
 
-function sampleProfile({ line, elevationsM }: RoutePath, lengthM: number): ElevationSample[] {
+function sampleProfile({ line, elevationsM }: ElevatedLine, lengthM: number): ElevationSample[] {
   const intervalCount = clamp(
     Math.floor(lengthM / MIN_PROFILE_SPACING_M),
     1,
