@@ -39,6 +39,7 @@ export function findBestProjection(
     let best: Projection | undefined;
     let bestScoreM = Infinity;
     for (const each of projectOntoNearbySegments(graph, point, Math.min(radiusM, maxDistanceM))) {
+      if (each.distanceM > bestScoreM) continue;
       const scoreM = each.distanceM + getPenaltyM(each);
       const winsTie = best !== undefined && scoreM === bestScoreM && each.segment < best.segment;
       if (scoreM < bestScoreM || winsTie) [best, bestScoreM] = [each, scoreM];

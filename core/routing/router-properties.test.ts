@@ -39,7 +39,7 @@ const cases = fc.sample(randomNetwork, { seed: SEED, numRuns: 20 }).flatMap((net
     const conditions = router.getConditions(request, hazards);
     const model = new CostModel(graph, request.mode, conditions, sunWeight);
     const exclusions = new Exclusions(graph, request);
-    const waypoints = snapWaypoints(graph, request);
+    const waypoints = snapWaypoints(graph, request, exclusions);
     const oracleCost = sum(
       waypoints
         .slice(1)

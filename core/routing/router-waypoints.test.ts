@@ -104,6 +104,16 @@ describe('rerouting', () => {
     expect(route.distanceM).toBe(200);
   });
 
+  it('moves to the road beside a one-way track that is blocked ahead', () => {
+    const roadWithTrack = createTestRouter([
+      { name: 'Road', path: '0,0 400,0' },
+      { name: 'Track', path: '0,0 0,-10 400,-10 400,0', isOneWay: true },
+    ]);
+    const avoidedStretches = [{ polyline: [toGridPoint([110, -10]), toGridPoint([160, -10])] }];
+    const request = createGridRequest('100,-10 400,0', { heading: 90, avoidedStretches });
+    expect(roadWithTrack.planRoute(request).steps[0].streetName).toBe('Road');
+  });
+
   it('leaves a segment backwards when it is blocked just ahead', () => {
     const avoidedStretches = [{ polyline: [toGridPoint([100, 0]), toGridPoint([160, 0])] }];
     const request = createGridRequest('103,0 300,0', { heading: 90, avoidedStretches });

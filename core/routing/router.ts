@@ -62,7 +62,7 @@ export class Router {
 
   private searchLegs(request: RouteRequest, model: CostModel): Leg[] | undefined {
     const exclusions = new Exclusions(this.graph, request);
-    const waypoints = snapWaypoints(this.graph, request);
+    const waypoints = snapWaypoints(this.graph, request, exclusions);
     const legs: Leg[] = [];
     for (let index = 1; index < waypoints.length; index++) {
       const query = { starts: waypoints[index - 1], goals: waypoints[index], model, exclusions };

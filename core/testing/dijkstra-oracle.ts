@@ -6,8 +6,7 @@ import type { StreetNetwork } from '../graph/street-network.ts';
 import type { CostModel } from '../routing/costs/cost-model.ts';
 import type { Exclusions } from '../routing/costs/exclusions.ts';
 import { getTurnDurationS } from '../routing/costs/travel-time.ts';
-import { TURN_AROUND_COST_M, TURN_AROUND_COST_S } from '../routing/search/leg-search.ts';
-import type { Anchor } from '../routing/search/snap-waypoints.ts';
+import type { Anchor } from '../routing/search/anchors.ts';
 
 /** Every forbidden path of a random network is at most one segment longer. */
 const REMEMBERED_SEGMENT_COUNT = 3;
@@ -64,9 +63,8 @@ export class DijkstraOracle {
       queue.push({ path: path.slice(-REMEMBERED_SEGMENT_COUNT), cost: getCostAt(1) }, getCostAt(1));
     };
 
-    const turnAroundCost = model.isTimed ? TURN_AROUND_COST_S : TURN_AROUND_COST_M;
-    for (const { directedSegment, fraction, isAgainstHeading } of starts) {
-      enterSegment([directedSegment], fraction, isAgainstHeading ? turnAroundCost : 0);
+    for (const start of starts) {
+      enterSegment([start.directedSegment], start.fraction, model.getStartCost(start));
     }
 
     const settledKeys = new Set<string>();

@@ -1,6 +1,7 @@
 import { toSegment } from '../../graph/segments.ts';
 import { ACCESS, FRACTION_SCALE, type SegmentColumns } from '../../graph/street-graph.ts';
 import type { RouteMode } from '../route-request.ts';
+import type { Anchor } from '../search/anchors.ts';
 import { getRisk, type RideConditions } from './ride-conditions.ts';
 import { BIKE_PROFILES, getClimbM, getDurationS } from './travel-time.ts';
 
@@ -10,6 +11,11 @@ const SECONDS_PER_CLIMBED_METRE = 10;
 // A pushed metre costs more than the worst ridden one, or pavements would win.
 const PUSHED_EXTRA_COST = 1;
 const STEPS_EXTRA_COST = 20;
+
+// A moving rider is told to turn around only if that saves about 300 m.
+const MIN_TURN_AROUND_DEGREES = 120;
+const TURN_AROUND_COST_S = 60;
+const TURN_AROUND_COST_M = 500;
 
 /** The values of λ for which Cool searches on length × (1 + λ × (1 − tree cover)). */
 export const SUN_WEIGHTS = [0.7, 2, 6] as const;
@@ -53,6 +59,11 @@ export class CostModel {
     const durationS = getDurationS(graph, directedSegment, this.conditions.bike);
     if (this.mode === 'fast') return durationS;
     return durationS + SECONDS_PER_CLIMBED_METRE * getClimbM(graph, directedSegment);
+  }
+
+  getStartCost({ deviation }: Anchor): number {
+    if (deviation < MIN_TURN_AROUND_DEGREES) return 0;
+    return this.isTimed ? TURN_AROUND_COST_S : TURN_AROUND_COST_M;
   }
 
   private getCostPerMetre(directedSegment: number): number {

@@ -4,6 +4,7 @@ import { findBestProjection, measureMisalignment } from '../../graph/projection.
 import { isForward, isUnpaved, toSegment } from '../../graph/segments.ts';
 import { ACCESS, type StreetGraph } from '../../graph/street-graph.ts';
 import type { AvoidedStretch, RouteRequest } from '../route-request.ts';
+import type { Anchor } from '../search/anchors.ts';
 import type { Traversal } from '../search/traversal.ts';
 
 const MAX_MATCH_DISTANCE_M = 8;
@@ -39,6 +40,16 @@ export class Exclusions {
     if (forwardCut === undefined) return false;
     const cut = isForward(directedSegment) ? forwardCut : 1 - forwardCut;
     return startFraction <= cut && cut <= endFraction;
+  }
+
+  /** Returns true if the end of the anchor's segment can be reached from the anchor. */
+  canDepart({ directedSegment, fraction }: Anchor): boolean {
+    return !this.excludesTraversal({ directedSegment, startFraction: fraction, endFraction: 1 });
+  }
+
+  /** Returns true if the anchor can be reached from the start of its segment. */
+  canArrive({ directedSegment, fraction }: Anchor): boolean {
+    return !this.excludesTraversal({ directedSegment, startFraction: 0, endFraction: fraction });
   }
 
   private isUnsuitable(directedSegment: number): boolean {

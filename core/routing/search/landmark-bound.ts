@@ -1,6 +1,6 @@
 import type { StreetGraph } from '../../graph/street-graph.ts';
 import type { CostModel } from '../costs/cost-model.ts';
-import type { Anchor } from './snap-waypoints.ts';
+import type { Anchor } from './anchors.ts';
 
 /** A search reads only the columns that give the highest bounds at its origin. */
 const ACTIVE_COLUMN_COUNT = 8;

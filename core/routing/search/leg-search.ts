@@ -2,16 +2,12 @@ import type { StreetGraph } from '../../graph/street-graph.ts';
 import type { CostModel } from '../costs/cost-model.ts';
 import type { Exclusions } from '../costs/exclusions.ts';
 import { getTurnDurationS, U_TURN_S } from '../costs/travel-time.ts';
+import type { Anchor } from './anchors.ts';
 import { LandmarkBound } from './landmark-bound.ts';
 import { NO_EDGE, type SearchLabels } from './search-labels.ts';
-import type { Anchor } from './snap-waypoints.ts';
 import type { Leg, Traversal } from './traversal.ts';
 
-// A moving rider is told to turn around only if that saves about 300 m.
-export const TURN_AROUND_COST_S = 60;
-export const TURN_AROUND_COST_M = 500;
-
-export interface LegQuery {
+interface LegQuery {
   starts: readonly Anchor[];
   goals: readonly Anchor[];
   model: CostModel;
@@ -40,21 +36,16 @@ export class LegSearch {
     labels.clearLabels();
     for (const { directedSegment } of query.goals) labels.goalFlags[directedSegment] = 1;
     for (const start of query.starts) this.addStart(start);
-    if (query.goals.some((goal) => this.canEnterGoal(goal))) this.expandEdges();
+    // Without this check, an excluded destination would cost a search of the whole graph.
+    if (query.goals.some((goal) => query.exclusions.canArrive(goal))) this.expandEdges();
     for (const { directedSegment } of query.goals) labels.goalFlags[directedSegment] = 0;
     return this.traceLeg();
   }
 
-  /** Saves searching the whole graph for a destination on an excluded segment. */
-  private canEnterGoal({ directedSegment, fraction }: Anchor): boolean {
-    const traversal = { directedSegment, startFraction: 0, endFraction: fraction };
-    return !this.query.exclusions.excludesTraversal(traversal);
-  }
-
-  private addStart({ directedSegment, fraction, isAgainstHeading }: Anchor): void {
+  private addStart(start: Anchor): void {
+    const { directedSegment, fraction } = start;
     const { graph, labels } = this;
-    const turnAroundCost = this.query.model.isTimed ? TURN_AROUND_COST_S : TURN_AROUND_COST_M;
-    const startCost = isAgainstHeading ? turnAroundCost : 0;
+    const startCost = this.query.model.getStartCost(start);
     this.recordArrivals(NO_EDGE, startCost, directedSegment, fraction);
     // At a junction, each exit is a start of its own.
     if (fraction === 1) return;

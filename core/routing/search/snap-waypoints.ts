@@ -1,74 +1,72 @@
-import { measureTurnAngle } from '../../geo/distance.ts';
+import { uniq } from 'es-toolkit';
+
 import type { LatLng } from '../../geo/lat-lng.ts';
-import {
-  findBestProjection,
-  projectOntoNearbySegments,
-  type Projection,
-} from '../../graph/projection.ts';
-import {
-  isForward,
-  isPushed,
-  isRideable,
-  isUnpaved,
-  listOpenDirections,
-  toDirectedSegment,
-} from '../../graph/segments.ts';
-import type { StreetGraph } from '../../graph/street-graph.ts';
+import { findBestProjection, type Projection } from '../../graph/projection.ts';
+import { ACCESS, type StreetGraph } from '../../graph/street-graph.ts';
+import type { Exclusions } from '../costs/exclusions.ts';
 import type { RouteRequest } from '../route-request.ts';
 import { RoutingError } from '../routing-error.ts';
+import { expandJunction, listAnchors, type Anchor } from './anchors.ts';
 
 const MAX_SNAP_DISTANCE_M = 1_000;
 
-/** A position this close to a junction is the junction. */
-const JUNCTION_TOLERANCE_M = 0.5;
-
-const MIN_TURN_AROUND_DEGREES = 120;
-
 // A street is chosen by its distance plus these penalties.
 const NOT_RIDEABLE_PENALTY_M = 250;
-const UNPAVED_PENALTY_M = 75;
+const EXCLUDED_PENALTY_M = 75;
 const OPPOSITE_HEADING_PENALTY_M = 30;
 
-/** A position and direction in which a leg may start or end. */
-export interface Anchor {
-  directedSegment: number;
-  /** Share of the segment's length before the position, in this direction. */
-  fraction: number;
-  /** True when the rider must turn around to start in this direction. */
-  isAgainstHeading: boolean;
+interface Waypoint {
+  role: 'origin' | 'stop' | 'destination';
+  point: LatLng;
+  heading?: number;
 }
 
 /** Returns the anchors of the origin, of each stop and of the destination. */
-export function snapWaypoints(graph: StreetGraph, request: RouteRequest): Anchor[][] {
-  const points = [request.origin, ...(request.stops ?? []), request.destination];
-  const getHeading = (index: number): number | undefined =>
-    index === 0 ? request.heading : undefined;
-  const projectPoints = (component?: number): Projection[] =>
-    points.flatMap((point, index) => {
+export function snapWaypoints(
+  graph: StreetGraph,
+  request: RouteRequest,
+  exclusions: Exclusions,
+): Anchor[][] {
+  const waypoints: Waypoint[] = [
+    { role: 'origin', point: request.origin, heading: request.heading },
+    ...(request.stops ?? []).map((point): Waypoint => ({ role: 'stop', point })),
+    { role: 'destination', point: request.destination },
+  ];
+  const projections = projectOntoOneComponent(graph, waypoints, exclusions);
+  return waypoints.map(({ point, heading }, index) =>
+    expandJunction(graph, point, projections[index]).flatMap((position) =>
+      listAnchors(graph, position, heading),
+    ),
+  );
+}
+
+function projectOntoOneComponent(
+  graph: StreetGraph,
+  waypoints: readonly Waypoint[],
+  exclusions: Exclusions,
+): Projection[] {
+  const projectWaypoints = (component?: number): Projection[] =>
+    waypoints.flatMap((waypoint) => {
       const getPenaltyM = (projection: Projection): number =>
         component === undefined || component === graph.segmentComponents[projection.segment]
-          ? getSnapPenaltyM(graph, projection, request.avoidUnpaved, getHeading(index))
+          ? getSnapPenaltyM(graph, projection, waypoint, exclusions)
           : Infinity;
-      return findBestProjection(graph, point, MAX_SNAP_DISTANCE_M, getPenaltyM) ?? [];
+      return findBestProjection(graph, waypoint.point, MAX_SNAP_DISTANCE_M, getPenaltyM) ?? [];
     });
 
-  const nearest = projectPoints();
-  if (nearest.length < points.length) {
+  const nearest = projectWaypoints();
+  if (nearest.length < waypoints.length) {
     throw new RoutingError(
       'OUTSIDE_COVERAGE',
       `A waypoint is more than ${MAX_SNAP_DISTANCE_M} m from every street`,
     );
   }
+  const components = uniq(nearest.map(({ segment }) => graph.segmentComponents[segment]));
+  if (components.length === 1) return nearest;
 
-  const components = [...new Set(nearest.map(({ segment }) => graph.segmentComponents[segment]))];
   for (const component of components.sort((a, b) => a - b)) {
-    const projections = components.length === 1 ? nearest : projectPoints(component);
-    if (projections.length < points.length) continue;
-    return projections.map((projection, index) =>
-      expandJunction(graph, points[index], projection).flatMap((position) =>
-        listAnchors(graph, position, getHeading(index)),
-      ),
-    );
+    const projections = projectWaypoints(component);
+    if (projections.length === waypoints.length) return projections;
   }
   throw new RoutingError('NO_ROUTE', 'The waypoints lie in unconnected street networks');
 }
@@ -76,52 +74,17 @@ export function snapWaypoints(graph: StreetGraph, request: RouteRequest): Anchor
 function getSnapPenaltyM(
   graph: StreetGraph,
   projection: Projection,
-  avoidsUnpaved: boolean,
-  heading: number | undefined,
+  { role, heading }: Waypoint,
+  exclusions: Exclusions,
 ): number {
-  const { segment } = projection;
-  const surfacePenaltyM = avoidsUnpaved && isUnpaved(graph, segment) ? UNPAVED_PENALTY_M : 0;
-  if (!isRideable(graph, segment)) return surfacePenaltyM + NOT_RIDEABLE_PENALTY_M;
-  if (heading === undefined) return surfacePenaltyM;
-
-  const deviations = listOpenDirections(graph, segment)
-    .filter((directedSegment) => !isPushed(graph, directedSegment))
-    .map((directedSegment) => measureDeviation(projection, directedSegment, heading));
-  return surfacePenaltyM + (OPPOSITE_HEADING_PENALTY_M * Math.min(...deviations)) / 180;
-}
-
-/** A position at a junction lies on every segment that meets there. */
-function expandJunction(graph: StreetGraph, point: LatLng, position: Projection): Projection[] {
-  const isNearStart = position.fraction < 0.5;
-  const junctionShare = isNearStart ? position.fraction : 1 - position.fraction;
-  if (junctionShare * graph.segmentLengthsM[position.segment] > JUNCTION_TOLERANCE_M) {
-    return [position];
-  }
-
-  const getNode = (segment: number, isStart: boolean): number =>
-    graph.directedStartNodes[toDirectedSegment(segment, isStart)];
-  const junction = getNode(position.segment, isNearStart);
-  return projectOntoNearbySegments(graph, point, position.distanceM + 2 * JUNCTION_TOLERANCE_M)
-    .sort((a, b) => a.segment - b.segment)
-    .flatMap((each) =>
-      [0, 1]
-        .filter((fraction) => getNode(each.segment, fraction === 0) === junction)
-        .map((fraction) => ({ ...each, fraction })),
-    );
-}
-
-function listAnchors(graph: StreetGraph, position: Projection, heading?: number): Anchor[] {
-  return listOpenDirections(graph, position.segment).map((directedSegment) => ({
-    directedSegment,
-    fraction: isForward(directedSegment) ? position.fraction : 1 - position.fraction,
-    isAgainstHeading:
-      heading !== undefined &&
-      measureDeviation(position, directedSegment, heading) > MIN_TURN_AROUND_DEGREES,
-  }));
-}
-
-/** Returns the angle between `heading` and a direction of the projected segment, up to 180°. */
-function measureDeviation(position: Projection, directedSegment: number, heading: number): number {
-  const forwardDeviation = Math.abs(measureTurnAngle(heading, position.bearing));
-  return isForward(directedSegment) ? forwardDeviation : 180 - forwardDeviation;
+  const anchors = listAnchors(graph, projection, heading);
+  const canDepart = role === 'destination' || anchors.some((each) => exclusions.canDepart(each));
+  const canArrive = role === 'origin' || anchors.some((each) => exclusions.canArrive(each));
+  const headingPenaltiesM = anchors
+    .filter(({ directedSegment }) => graph.directedAccess[directedSegment] === ACCESS.ridden)
+    .map(({ deviation }) => (OPPOSITE_HEADING_PENALTY_M * deviation) / 180);
+  return (
+    Math.min(NOT_RIDEABLE_PENALTY_M, ...headingPenaltiesM) +
+    (canDepart && canArrive ? 0 : EXCLUDED_PENALTY_M)
+  );
 }
