@@ -12,3 +12,8 @@ export interface SessionUser {
 export interface AuthenticatedRequest extends Request {
   user?: SessionUser;
 }
+
+/** Returns an empty string for a request without a token. */
+export function readBearerToken(request: Request): string {
+  return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+}

@@ -8,7 +8,7 @@ import {
 import { Reflector } from '@nestjs/core';
 
 import { Public, RequireRole } from './auth.decorators.ts';
-import type { AuthenticatedRequest } from './session-user.ts';
+import { readBearerToken, type AuthenticatedRequest } from './session-user.ts';
 import { SessionsService } from './sessions.service.ts';
 
 @Injectable()
@@ -21,7 +21,7 @@ export class SessionGuard implements CanActivate {
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const targets = [context.getHandler(), context.getClass()];
-    const token = request.headers.authorization?.replace(/^Bearer /i, '');
+    const token = readBearerToken(request);
     if (!token && this.reflector.getAllAndOverride(Public, targets)) return true;
 
     request.user = token ? await this.sessions.findUser(token) : undefined;

@@ -22,4 +22,12 @@ export class SessionsRepository {
       [tokenHash],
     );
   }
+
+  async deleteSession(tokenHash: Buffer): Promise<void> {
+    await this.database.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+  }
+
+  async deleteExpiredSessions(currentTime: Date): Promise<void> {
+    await this.database.query('DELETE FROM sessions WHERE expires_at <= $1', [currentTime]);
+  }
 }

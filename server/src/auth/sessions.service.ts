@@ -23,6 +23,14 @@ export class SessionsService {
   findUser(token: string): Promise<SessionUser | undefined> {
     return this.repository.findUser(hashToken(token));
   }
+
+  revokeSession(token: string): Promise<void> {
+    return this.repository.deleteSession(hashToken(token));
+  }
+
+  deleteExpiredSessions(currentTime: Date): Promise<void> {
+    return this.repository.deleteExpiredSessions(currentTime);
+  }
 }
 
 function hashToken(token: string): Buffer {

@@ -1,1 +1,3 @@
-export const accountScreens = {};
+import { SignInScreen } from '../../screens/account/SignInScreen.tsx';
+
+export const accountScreens = { SignIn: SignInScreen };

@@ -1,1 +1,9 @@
-export const sync = {};
+export const sync = {
+  waiting: 'Waiting to sync',
+  waitingForSignIn: 'Syncs when you sign in',
+  refused: 'Not sent',
+  refusedTitle_one: '{{count}} item wasn’t sent',
+  refusedTitle_other: '{{count}} items weren’t sent',
+  discardTitle: 'Discard this for good?',
+  discardMessage: 'It is only on this phone, so it can’t be brought back.',
+};
