@@ -30,6 +30,7 @@ export function createTestServices(server: InMemoryServer): TestServices {
     location: new FakeLocation(),
     speech: createFakeSpeech(),
     sharing: { shareFile: jest.fn(() => Promise.resolve()) },
+    haptics: { playAlert: jest.fn() },
     MapView: FakeMapView,
     openSystemSettings: jest.fn(() => Promise.resolve()),
   };

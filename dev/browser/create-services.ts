@@ -28,6 +28,7 @@ export function createServices(): AppServices {
     location: new FakeLocation(),
     speech: browserSpeech,
     sharing: browserSharing,
+    haptics: { playAlert: () => undefined },
     MapView: BrowserMapView,
     openSystemSettings: async () =>
       showToast('On a phone, this opens the system settings.', 'info'),

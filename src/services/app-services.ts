@@ -1,5 +1,6 @@
 import type { Connectivity } from './connectivity/connectivity.ts';
 import type { FileStorage } from './files/file-storage.ts';
+import type { Haptics } from './haptics/haptics.ts';
 import type { LocationService } from './location/location-service.ts';
 import type { MapAdapter } from './map/map-adapter.ts';
 import type { Sharing } from './sharing/sharing.ts';
@@ -16,6 +17,7 @@ export interface AppServices {
   location: LocationService;
   speech: SpeechService;
   sharing: Sharing;
+  haptics: Haptics;
   MapView: MapAdapter;
   openSystemSettings: () => Promise<void>;
 }

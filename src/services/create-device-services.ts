@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import type { AppServices } from './app-services.ts';
 import { createDeviceConnectivity } from './connectivity/device-connectivity.ts';
 import { deviceFileStorage } from './files/device-file-storage.ts';
+import { deviceHaptics } from './haptics/device-haptics.ts';
 import { createDeviceLocation } from './location/device-location.ts';
 import { DeviceMapView } from './map/DeviceMapView.tsx';
 import { deviceSharing } from './sharing/device-sharing.ts';
@@ -19,6 +20,7 @@ export function createDeviceServices(apiBaseUrl: string): AppServices {
     location: createDeviceLocation(),
     speech: deviceSpeech,
     sharing: deviceSharing,
+    haptics: deviceHaptics,
     MapView: DeviceMapView,
     openSystemSettings: () => Linking.openSettings(),
   };
