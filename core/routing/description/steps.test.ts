@@ -99,6 +99,19 @@ describe('turns', () => {
     ).toEqual(['Turn left onto Park Road']);
   });
 
+  it.each([
+    [8, ['Continue onto Park Road']],
+    [13, ['Turn right onto Ring Road', 'Turn left onto Park Road']],
+  ])('describes a junction that is staggered by %i m', (offsetM, expected) => {
+    expect(
+      listInstructions([
+        { path: '0,0 0,100', name: 'Mill Lane' },
+        { path: `0,100 ${offsetM},100`, name: 'Ring Road' },
+        { path: `${offsetM},100 ${offsetM},200`, name: 'Park Road' },
+      ]),
+    ).toEqual(expected);
+  });
+
   it('keeps three turns that are 20 m apart', () => {
     expect(
       listInstructions([

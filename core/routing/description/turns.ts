@@ -9,6 +9,9 @@ import type { RouteSection } from './route-path.ts';
 /** To a rider, turns that are closer together than this are one junction. */
 const MAX_MERGE_GAP_M = 15;
 
+/** Two opposite turns that are this close together are ridden as straight on. */
+const MAX_JOG_M = 10;
+
 /** The direction before and after a junction is taken over this distance. */
 const DIRECTION_DISTANCE_M = 15;
 
@@ -44,7 +47,7 @@ export function findTurns(
   const startM = sections[0].startM + WAYPOINT_MARGIN_M;
   const endM = sections[sections.length - 1].endM - WAYPOINT_MARGIN_M;
   return groups
-    .flatMap((group) => mergeTurns(graph, line, sections, group) ?? [])
+    .flatMap((group) => mergeTurns(graph, line, sections, group))
     .filter(({ exitSectionIndex }) => sections[exitSectionIndex].startM > startM)
     .filter(({ sectionIndex }) => sections[sectionIndex].startM < endM);
 }
@@ -90,31 +93,29 @@ function findRoundaboutTurn(
   return undefined;
 }
 
-/** Replaces the turns of one junction with their net turn. A jog matters only if the name changes. */
+/** Replaces the turns of one junction with their net turn. */
 function mergeTurns(
   graph: StreetGraph,
   line: MeasuredPolyline,
   sections: readonly RouteSection[],
-  group: readonly Turn[],
-): Turn | undefined {
-  const [first] = group;
-  if (group.length === 1) return first;
+  group: Turn[],
+): Turn[] {
+  if (group.length === 1) return group;
+  const { sectionIndex } = group[0];
   const { exitSectionIndex } = group[group.length - 1];
+  const [before, after] = [sections[sectionIndex - 1], sections[exitSectionIndex]];
   const getBearing = (startM: number): number =>
     measureBearing(
       getPointAtOffset(line, startM),
       getPointAtOffset(line, startM + DIRECTION_DISTANCE_M),
     );
   const maneuver = classifyAngle(
-    measureTurnAngle(
-      getBearing(sections[first.sectionIndex].startM - DIRECTION_DISTANCE_M),
-      getBearing(sections[exitSectionIndex].startM),
-    ),
+    measureTurnAngle(getBearing(before.endM - DIRECTION_DISTANCE_M), getBearing(after.startM)),
   );
-  const nextName = getStreetName(graph, sections[exitSectionIndex].segment);
-  const isNewName =
-    nextName !== undefined &&
-    nextName !== getStreetName(graph, sections[first.sectionIndex - 1].segment);
-  if (maneuver === 'continue' && !isNewName) return undefined;
-  return { ...first, exitSectionIndex, maneuver };
+  const netTurn = { sectionIndex, exitSectionIndex, maneuver };
+  if (maneuver !== 'continue') return [netTurn];
+  if (group.length === 2 && after.startM - before.endM > MAX_JOG_M) return group;
+
+  const nextName = getStreetName(graph, after.segment);
+  return nextName && nextName !== getStreetName(graph, before.segment) ? [netTurn] : [];
 }
