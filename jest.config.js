@@ -13,6 +13,7 @@ const ES_MODULE_PACKAGES = [
   'flatbush',
   'flatqueue',
   'kdbush',
+  'pbf',
   'supercluster',
 ];
 

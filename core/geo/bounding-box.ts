@@ -25,3 +25,10 @@ export function getCenter([west, south, east, north]: BoundingBox): LatLng {
 export function expandBoundingBox(bbox: BoundingBox, marginM: number): BoundingBox {
   return getRuler(getCenter(bbox).lat).bufferBBox(bbox, marginM);
 }
+
+export function intersectsBoundingBox(
+  [west, south, east, north]: BoundingBox,
+  other: BoundingBox,
+): boolean {
+  return east >= other[0] && north >= other[1] && west <= other[2] && south <= other[3];
+}
