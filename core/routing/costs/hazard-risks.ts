@@ -20,14 +20,17 @@ export interface RoutingHazard extends LatLng {
   dismisses: number;
 }
 
+export function isRoutedHazard({ type, confirms, dismisses }: RoutingHazard): boolean {
+  return ROUTED_HAZARD_TYPES.includes(type) && confirms - dismisses >= MIN_NET_CONFIRMATIONS;
+}
+
 /** Returns `RideConditions.hazardRisks`. Several hazards on one segment count as one. */
 export function computeHazardRisks(
   graph: StreetGraph,
   hazards: readonly RoutingHazard[],
 ): Uint8Array | undefined {
   const projections = hazards
-    .filter(({ type }) => ROUTED_HAZARD_TYPES.includes(type))
-    .filter(({ confirms, dismisses }) => confirms - dismisses >= MIN_NET_CONFIRMATIONS)
+    .filter(isRoutedHazard)
     .flatMap((hazard) => projectOntoNearbySegments(graph, hazard, HAZARD_RADIUS_M));
   if (projections.length === 0) return undefined;
 

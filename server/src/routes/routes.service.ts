@@ -7,13 +7,17 @@ import type { RouteRequest } from '../../../core/routing/route-request.ts';
 import type { Route } from '../../../core/routing/route.ts';
 import { Router } from '../../../core/routing/router.ts';
 import { RoutingError } from '../../../core/routing/routing-error.ts';
+import { RoutingHazardsService } from '../hazards/routing-hazards.service.ts';
 import { RegionsService, type ArtifactGetter } from '../regions/regions.service.ts';
 
 @Injectable()
 export class RoutesService {
   private readonly getRouter: ArtifactGetter<Router>;
 
-  constructor(private readonly regions: RegionsService) {
+  constructor(
+    private readonly regions: RegionsService,
+    private readonly hazards: RoutingHazardsService,
+  ) {
     this.getRouter = regions.registerArtifact(
       'graph',
       (bytes) => new Router(decodeStreetGraph(bytes)),
@@ -24,7 +28,7 @@ export class RoutesService {
     const { origin, destination, stops } = request;
     const region = this.regions.findRegionAt(origin, destination, ...(stops ?? []));
     if (!region) throw new RoutingError('OUTSIDE_COVERAGE', 'No region contains every waypoint');
-    return this.getRouter(region).planRoute(request);
+    return this.getRouter(region).planRoute(request, this.hazards.listRoutingHazards());
   }
 
   findGraphAt(point: LatLng): StreetGraph | undefined {

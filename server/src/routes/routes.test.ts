@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { sum } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { measureDistanceM } from '../../../core/geo/distance.ts';
-import { measurePolyline, slicePolyline } from '../../../core/geo/polyline.ts';
+import { getPointAtOffset, measurePolyline, slicePolyline } from '../../../core/geo/polyline.ts';
 import { ROUTE_MODES } from '../../../core/routing/route-request.ts';
 import { setUpTestServer } from '../../test/test-server.ts';
 import type { RouteDto } from './dto/route.dto.ts';
@@ -13,15 +15,13 @@ const DESTINATION = { lat: 60.1782, lng: 24.9505 };
 const server = setUpTestServer({ hasSampleRegion: true });
 
 const postRoute = (fields: object) =>
-  server.request
-    .post('/v1/routes')
-    .send({
-      origin: ORIGIN,
-      destination: DESTINATION,
-      mode: 'safe',
-      avoidUnpaved: false,
-      ...fields,
-    });
+  server.request.post('/v1/routes').send({
+    origin: ORIGIN,
+    destination: DESTINATION,
+    mode: 'safe',
+    avoidUnpaved: false,
+    ...fields,
+  });
 
 const planRoute = async (fields: object = {}): Promise<RouteDto> =>
   (await postRoute(fields).expect(200)).body;
@@ -85,5 +85,25 @@ describe('POST /v1/routes', () => {
     ['avoidedStretches', Array(21).fill({ polyline: [ORIGIN, DESTINATION] })],
   ])('refuses an invalid %s by name (case %#)', async (field, value) => {
     expect((await postRoute({ [field]: value }).expect(400)).body.message).toContain(field);
+  });
+});
+
+describe('reported hazards', () => {
+  it('raises the risk of a street once two other riders confirm construction on it', async () => {
+    const before = await planRoute({ mode: 'fast' });
+    const point = getPointAtOffset(measurePolyline(before.polyline), 300);
+    const path = `/v1/hazards/${randomUUID()}`;
+    const reporter = await server.createRider();
+    await reporter.request
+      .put(path)
+      .send({ type: 'construction', ...point })
+      .expect(200);
+    for (const voter of [await server.createRider(), await server.createRider()]) {
+      await voter.request.put(`${path}/vote`).send({ vote: 'confirm' }).expect(200);
+    }
+
+    await expect
+      .poll(async () => (await planRoute({ mode: 'fast' })).riskBandsM, { timeout: 10_000 })
+      .not.toEqual(before.riskBandsM);
   });
 });
