@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { WeatherController } from './weather.controller.ts';
+import { WeatherService } from './weather.service.ts';
+
+@Module({ controllers: [WeatherController], providers: [WeatherService] })
 export class WeatherModule {}

@@ -1,1 +1,4 @@
-export const settingsScreens = {};
+import { PlusScreen } from '../../screens/plus/PlusScreen.tsx';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen.tsx';
+
+export const settingsScreens = { Settings: SettingsScreen, Plus: PlusScreen };

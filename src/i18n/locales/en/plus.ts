@@ -1,3 +1,36 @@
-export const plus = {};
+export const plus = {
+  title: 'Calmlane Plus',
+  freeUntil: 'Free until {{date}}',
+  headline: 'Ride in the shade',
+  activeHeadline: 'You have Plus',
+  lockedMessage: 'Cool routes are part of Plus. Upgrade to ride under the trees on hot days.',
+  freePeriodMessage: 'Cool routes are free for everyone for now. With Plus you keep them.',
+  activeMessage: 'Cool routes are yours on every phone that you sign in on.',
+  benefits: {
+    shade: { title: 'Cool routes', detail: 'Along tree-lined streets and through parks' },
+    detour: {
+      title: 'Never far out of your way',
+      detail: 'At most 25% longer than the fast route',
+    },
+    offline: { title: 'Offline too', detail: 'Inside every map that you download' },
+  },
+  alwaysFree: 'Safe, Fast and Flat routes, hazard alerts and navigation are always free.',
+  subscribe: 'Get Plus for {{price}} a month',
+  terms: 'Renews monthly. Cancel any time in your app store.',
+  signIn: 'Sign in to get Plus',
+  signInToRestore: 'Have Plus? Sign in',
+  restore: 'Restore purchase',
+  outcomes: {
+    purchased: 'Thank you. Cool routes are unlocked.',
+    restored: 'Your Plus plan is restored.',
+    cancelled: 'Purchase cancelled. You weren’t charged.',
+    unavailable: 'Plus can’t be bought in this version of Calmlane.',
+    purchaseFailed: 'The purchase didn’t go through. Try again.',
+    nothingToRestore: 'No Plus purchase was found for this account.',
+    restoreFailed: 'Your purchases couldn’t be checked. Try again.',
+  },
+};
 
-export const plusErrors = {};
+export const plusErrors = {
+  PLUS_REQUIRED: 'Cool routes are part of Calmlane Plus.',
+};

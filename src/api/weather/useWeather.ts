@@ -1,0 +1,38 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { LatLng } from '../../../core/geo/lat-lng.ts';
+import { useCurrentTime } from '../../hooks/common/useCurrentTime.ts';
+import { useRuntime } from '../../hooks/common/useRuntime.ts';
+import { createWeatherQuery, WEATHER_REFRESH_INTERVAL_MS, type Weather } from './weather-query.ts';
+
+/** Longer than the server's cache and the refresh interval together. */
+const MAX_FRESH_AGE_MS = 30 * millisecondsInMinute;
+
+export interface WeatherState {
+  weather?: Weather;
+  isLoading: boolean;
+  /** `weather` is a last known value, because the server or its feed is failing. */
+  isStale: boolean;
+  refresh: () => void;
+}
+
+export function useWeather(position: LatLng | undefined): WeatherState {
+  const { api } = useRuntime();
+  const currentTime = useCurrentTime();
+  const { data, isPending, isError, refetch } = useQuery<Weather>({
+    ...(position
+      ? createWeatherQuery(api, position)
+      : { queryKey: ['weather'], queryFn: skipToken }),
+    placeholderData: keepPreviousData,
+    refetchInterval: WEATHER_REFRESH_INTERVAL_MS,
+  });
+
+  const isOld = data !== undefined && currentTime - Date.parse(data.fetchedAt) > MAX_FRESH_AGE_MS;
+  return {
+    weather: data,
+    isLoading: isPending,
+    isStale: isError || isOld,
+    refresh: () => void refetch(),
+  };
+}
