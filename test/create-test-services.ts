@@ -1,8 +1,12 @@
+import { FakeBackgroundTask } from '../dev/notifications/fake-background-task.ts';
+import { FakeNotifier } from '../dev/notifications/fake-notifier.ts';
 import type { AppServices } from '../src/services/app-services.ts';
+import { createServerBilling } from '../src/services/billing/server-billing.ts';
 import {
   createConnectivity,
   type SettableConnectivity,
 } from '../src/services/connectivity/connectivity.ts';
+import { DeviceTimePicker } from '../src/services/time-picker/DeviceTimePicker.tsx';
 import { createFakeFileStorage, createMemoryByteStore } from './fakes/fake-file-storage.ts';
 import { FakeLocation } from './fakes/fake-location.ts';
 import { createFakeSpeech, type FakeSpeech } from './fakes/fake-speech.ts';
@@ -13,6 +17,8 @@ import type { InMemoryServer } from './server/in-memory-server.ts';
 export interface TestServices extends AppServices {
   location: FakeLocation;
   speech: FakeSpeech;
+  notifier: FakeNotifier;
+  backgroundTask: FakeBackgroundTask;
   connectivity: SettableConnectivity;
 }
 
@@ -31,6 +37,10 @@ export function createTestServices(server: InMemoryServer): TestServices {
     speech: createFakeSpeech(),
     sharing: { shareFile: jest.fn(() => Promise.resolve()) },
     haptics: { playAlert: jest.fn() },
+    notifier: new FakeNotifier(),
+    backgroundTask: new FakeBackgroundTask(),
+    TimePicker: DeviceTimePicker,
+    createBilling: createServerBilling,
     MapView: FakeMapView,
     openSystemSettings: jest.fn(() => Promise.resolve()),
   };

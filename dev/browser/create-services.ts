@@ -9,8 +9,12 @@ import { createConnectivity } from '../../src/services/connectivity/connectivity
 import { createFakeFileStorage } from '../../test/fakes/fake-file-storage.ts';
 import { FakeLocation } from '../../test/fakes/fake-location.ts';
 import { fakeTokenStorage } from '../../test/fakes/fake-token-storage.ts';
+import { createDevelopmentBilling } from '../billing/development-billing.ts';
+import { FakeBackgroundTask } from '../notifications/fake-background-task.ts';
+import { FakeNotifier } from '../notifications/fake-notifier.ts';
 import { browserSharing } from './browser-sharing.ts';
 import { browserSpeech } from './browser-speech.ts';
+import { BrowserTimePicker } from './BrowserTimePicker.tsx';
 import { BrowserMapView } from './map/BrowserMapView.tsx';
 
 /** Stand-ins for what a browser lacks. The `api` query parameter selects another server. */
@@ -29,6 +33,10 @@ export function createServices(): AppServices {
     speech: browserSpeech,
     sharing: browserSharing,
     haptics: { playAlert: () => undefined },
+    notifier: new FakeNotifier(),
+    backgroundTask: new FakeBackgroundTask(),
+    TimePicker: BrowserTimePicker,
+    createBilling: createDevelopmentBilling,
     MapView: BrowserMapView,
     openSystemSettings: async () =>
       showToast('On a phone, this opens the system settings.', 'info'),

@@ -3,6 +3,7 @@ import { createQueryClient } from '../api/query-client.ts';
 import { QueryPersister } from '../api/query-persister.ts';
 import { WriteQueue } from '../api/write-queue/write-queue.ts';
 import type { AppServices } from '../services/app-services.ts';
+import type { Billing } from '../services/billing/billing.ts';
 import { HazardAlerter } from '../services/hazards/hazard-alerter.ts';
 import { HazardFeed } from '../services/hazards/hazard-feed.ts';
 import { PackManager } from '../services/packs/pack-manager.ts';
@@ -19,6 +20,7 @@ import type { RuntimeBase, RuntimeProcess } from './runtime-base.ts';
 
 /** Everything that outlives a screen. */
 export interface AppRuntime extends RuntimeBase {
+  billing: Billing;
   session: SessionManager;
   writeQueue: WriteQueue;
   packs: PackManager;
@@ -81,6 +83,7 @@ function startAppRuntime(services: AppServices): AppRuntime {
 
   return {
     ...base,
+    billing: services.createBilling(api),
     session,
     writeQueue,
     packs,
