@@ -39,8 +39,6 @@ CREATE TABLE pois (
   PRIMARY KEY (region_id, id)
 );
 
-CREATE INDEX pois_position ON pois USING gist (point(lng, lat));
-
 CREATE TABLE neighbourhoods (
   id text PRIMARY KEY,
   region_id text NOT NULL REFERENCES regions ON DELETE CASCADE,

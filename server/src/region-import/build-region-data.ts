@@ -50,12 +50,12 @@ export async function buildRegionData(
   }
 
   const extract = await readOsmExtract(sources.osmPath, (fraction) =>
-    onProgress?.('Reading the map', fraction * 0.2),
+    onProgress?.('Reading the map', fraction * 0.15),
   );
   const center = findStreetCenter(extract);
   const country = findCountry(center);
 
-  onProgress?.('Scoring streets', 0.2);
+  onProgress?.('Scoring streets', 0.15);
   const graph = buildGraph(extract, country, sources);
   const { bbox, hasElevation, hasTreeCover } = graph.metadata;
   const region: RegionDto = {
@@ -74,11 +74,14 @@ export async function buildRegionData(
     importedAt: new Date(),
   };
 
-  onProgress?.('Building tiles and places', 0.55);
+  onProgress?.('Building tiles', 0.5);
+  const tiles = buildTiles(extract, bbox);
+
+  onProgress?.('Collecting places', 0.7);
   return {
     region,
     graph,
-    tiles: buildTiles(extract, bbox),
+    tiles,
     catalog: collectPlaces(extract, region),
     pois: extractPois(extract, bbox),
     neighbourhoods: extractNeighbourhoods(extract, region),

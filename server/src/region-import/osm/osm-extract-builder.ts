@@ -24,6 +24,7 @@ export class OsmExtractBuilder {
   private readonly ways: OsmWay[] = [];
   private readonly areaRelations: RelationElement[] = [];
   private readonly restrictions: OsmRestriction[] = [];
+  private readonly sharedTags = new Map<string, OsmTags>();
   private findNodeIndex?: (nodeId: number) => number;
   private dataDate?: string;
 
@@ -31,7 +32,8 @@ export class OsmExtractBuilder {
     if (element.type === 'node') {
       this.addNode(element);
     } else if (element.type === 'way') {
-      const { id, refs, tags = NO_TAGS } = element;
+      const { id, refs } = element;
+      const tags = element.tags ? this.shareTags(element.tags) : NO_TAGS;
       if (refs.length > 1) this.ways.push({ id, nodeIndexes: this.resolveNodes(refs), tags });
     } else if (element.type === 'relation') {
       const type = element.tags?.type;
@@ -57,10 +59,20 @@ export class OsmExtractBuilder {
 
   private addNode({ id, lat, lon: lng, tags }: NodeElement): void {
     if (this.findNodeIndex) throw new Error('a node follows a way; sort the file with osmium sort');
-    if (tags) this.nodes.push({ id, nodeIndex: this.nodeIds.length, lat, lng, tags });
+    const nodeIndex = this.nodeIds.length;
+    if (tags) this.nodes.push({ id, nodeIndex, lat, lng, tags: this.shareTags(tags) });
     this.nodeIds.addValue(id);
     this.lats.addValue(lat);
     this.lngs.addValue(lng);
+  }
+
+  /** Returns one object for equal tags. Those with a name or an address rarely repeat. */
+  private shareTags(tags: OsmTags): OsmTags {
+    if (tags.name || tags['addr:housenumber']) return tags;
+    const key = JSON.stringify(tags);
+    const shared = this.sharedTags.get(key);
+    if (!shared) this.sharedTags.set(key, tags);
+    return shared ?? tags;
   }
 
   private addRestriction(relation: RelationElement): void {

@@ -1,4 +1,4 @@
-import { computeBoundingBox, getCenter } from '../../../../core/geo/bounding-box.ts';
+import { getCenter, type BoundingBox } from '../../../../core/geo/bounding-box.ts';
 import type { LatLng } from '../../../../core/geo/lat-lng.ts';
 import type { OsmTags } from './osm-tags.ts';
 
@@ -66,6 +66,21 @@ export function getPositions(
   return nodeIndexes.map((index) => [lngs[index], lats[index]]);
 }
 
+/** Unlike `computeBoundingBox` it needs no point objects, which for all buildings take 500 MB. */
+export function computeNodeBounds(
+  { lats, lngs }: NodeCoordinates,
+  nodeIndexes: number[],
+): BoundingBox {
+  const bbox: BoundingBox = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const index of nodeIndexes) {
+    bbox[0] = Math.min(bbox[0], lngs[index]);
+    bbox[1] = Math.min(bbox[1], lats[index]);
+    bbox[2] = Math.max(bbox[2], lngs[index]);
+    bbox[3] = Math.max(bbox[3], lats[index]);
+  }
+  return bbox;
+}
+
 export function computeCenter(coordinates: NodeCoordinates, nodeIndexes: number[]): LatLng {
-  return getCenter(computeBoundingBox(getPoints(coordinates, nodeIndexes)));
+  return getCenter(computeNodeBounds(coordinates, nodeIndexes));
 }
