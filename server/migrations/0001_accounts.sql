@@ -9,9 +9,14 @@ CREATE TABLE users (
   plan text NOT NULL DEFAULT 'free' CHECK (plan IN ('free', 'plus')),
   xp integer NOT NULL DEFAULT 0,
   streak_days integer NOT NULL DEFAULT 0,
+  streak_expires_at timestamptz,
   last_ride_date date,
+  -- Determines the size and offset of the rider's hidden zones. No response contains it.
+  zone_secret uuid NOT NULL DEFAULT gen_random_uuid(),
   created_at timestamptz NOT NULL DEFAULT now()
 );
+
+CREATE INDEX users_neighbourhood_id ON users (neighbourhood_id);
 
 CREATE TABLE sessions (
   token_hash bytea PRIMARY KEY,

@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database.ts';
+import type { UserChangesDto } from './dto/user-changes.dto.ts';
 import type { UserDto, UserPlan, UserRole } from './dto/user.dto.ts';
 
 const USER_COLUMNS = `id, email, display_name AS "displayName",
-  neighbourhood_id AS "neighbourhoodId", role, plan, xp, streak_days AS "streakDays",
+  neighbourhood_id AS "neighbourhoodId", role, plan, xp,
+  CASE WHEN streak_expires_at > now() THEN streak_days ELSE 0 END AS "streakDays",
   last_ride_date AS "lastRideDate", created_at AS "createdAt"`;
 
 @Injectable()
@@ -25,6 +27,33 @@ export class UsersRepository {
 
   findByEmail(email: string): Promise<UserDto | undefined> {
     return this.database.queryFirst(`SELECT ${USER_COLUMNS} FROM users WHERE email = $1`, [email]);
+  }
+
+  /** Serialises the transactions that change one rider's trips or delete the account. */
+  async lockUser(id: string): Promise<void> {
+    await this.database.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [id]);
+  }
+
+  async findZoneSecret(id: string): Promise<string | undefined> {
+    const row = await this.database.queryFirst<{ secret: string }>(
+      'SELECT zone_secret AS secret FROM users WHERE id = $1',
+      [id],
+    );
+    return row?.secret;
+  }
+
+  async updateUser(id: string, { displayName, neighbourhoodId }: UserChangesDto): Promise<void> {
+    await this.database.query(
+      `UPDATE users
+       SET display_name = coalesce($2, display_name),
+           neighbourhood_id = CASE WHEN $3 THEN $4 ELSE neighbourhood_id END
+       WHERE id = $1`,
+      [id, displayName, neighbourhoodId !== undefined, neighbourhoodId],
+    );
+  }
+
+  async deleteUser(id: string): Promise<void> {
+    await this.database.query('DELETE FROM users WHERE id = $1', [id]);
   }
 
   async updateRole(id: string, role: UserRole): Promise<void> {

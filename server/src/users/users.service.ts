@@ -8,8 +8,15 @@ export class UsersService {
   constructor(private readonly repository: UsersRepository) {}
 
   async getUser(id: string): Promise<UserDto> {
-    const user = await this.repository.findById(id);
-    if (!user) throw new UnauthorizedException('The account was deleted');
-    return user;
+    return requireAccount(await this.repository.findById(id));
   }
+
+  async getZoneSecret(id: string): Promise<string> {
+    return requireAccount(await this.repository.findZoneSecret(id));
+  }
+}
+
+function requireAccount<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new UnauthorizedException('The account was deleted');
+  return value;
 }

@@ -1,0 +1,8 @@
+export class BlockedRiderDto {
+  id!: string;
+  displayName!: string;
+}
+
+export class BlockedRiderListDto {
+  items!: BlockedRiderDto[];
+}
