@@ -9,7 +9,6 @@ import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import type { RouteMode } from '../../../core/routing/route-request.ts';
 import type { Route } from '../../../core/routing/route.ts';
 import { createTimedTrack } from '../../../core/testing/timed-tracks.ts';
-import { AccountService } from '../../src/account/account.service.ts';
 import { RoutesService } from '../../src/routes/routes.service.ts';
 import type { TripDto } from '../../src/trips/dto/trip.dto.ts';
 import { TripsService } from '../../src/trips/trips.service.ts';
@@ -72,7 +71,7 @@ async function prepareRiders(app: INestApplicationContext): Promise<string[]> {
     [...Object.values(SAMPLE_ACCOUNTS), ...furtherAccounts].map(async ({ email, displayName }) => {
       const { id } =
         (await users.findByEmail(email)) ?? (await users.insertUser(email, displayName));
-      await app.get(AccountService).updateAccount(id, { neighbourhoodId: NEIGHBOURHOOD_ID });
+      await users.updateUser(id, { neighbourhoodId: NEIGHBOURHOOD_ID });
       return id;
     }),
   );
