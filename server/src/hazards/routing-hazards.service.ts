@@ -1,8 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { isEqual } from 'es-toolkit';
 
 import { toRoutingHazard } from '../../../core/hazards/hazard.ts';
-import type { RoutingHazard } from '../../../core/routing/costs/hazard-risks.ts';
+import { isRoutedHazard, type RoutingHazard } from '../../../core/routing/costs/hazard-risks.ts';
 import { DatabaseListener } from '../database/database-listener.ts';
 import type { HazardDto } from './dto/hazard.dto.ts';
 import { HazardsRepository } from './hazards.repository.ts';
@@ -32,7 +31,7 @@ export class RoutingHazardsService implements OnModuleInit {
     await this.loadHazards();
   }
 
-  /** Returns the same array until its content changes. */
+  /** Returns the same array until a hazard starts or stops affecting routes. */
   listRoutingHazards(): readonly RoutingHazard[] {
     this.cachedList ??= [...this.hazardsById.values()];
     return this.cachedList;
@@ -52,11 +51,11 @@ export class RoutingHazardsService implements OnModuleInit {
   }
 
   private applyChange(hazard: HazardDto): void {
-    const isRelevant = hazard.status === 'active' && hazard.peerConfirms > 0;
-    const routingHazard = isRelevant ? toRoutingHazard(hazard) : undefined;
-    if (isEqual(routingHazard, this.hazardsById.get(hazard.id))) return;
+    const routingHazard = toRoutingHazard(hazard);
+    const isRouted = hazard.status === 'active' && isRoutedHazard(routingHazard);
+    if (isRouted === this.hazardsById.has(hazard.id)) return;
 
-    if (routingHazard) this.hazardsById.set(hazard.id, routingHazard);
+    if (isRouted) this.hazardsById.set(hazard.id, routingHazard);
     else this.hazardsById.delete(hazard.id);
     this.cachedList = undefined;
   }

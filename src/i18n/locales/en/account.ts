@@ -41,10 +41,7 @@ export const account = {
       '{{count}} items haven’t synced yet. They stay on this phone until you sign in again.',
     confirm: 'Sign out',
   },
-  expired: {
-    title: 'You’ve been signed out',
-    message: 'Sign in again to keep reporting and syncing. Anything unsent is safe on this phone.',
-  },
+  expiredReason: 'You’ve been signed out. Anything unsent syncs once you sign in again.',
   guestWrites: {
     title: 'Share what you saw?',
     message: 'Sign in, and your hazard reports and votes from this ride will reach other riders.',
