@@ -19,6 +19,8 @@ import {
 import { encodePmtilesHeader, PMTILES_HEADER_BYTES } from './pmtiles-header.ts';
 
 export interface PackContent {
+  /** Gives every import's pack its own checksum, even where the area has not changed. */
+  importId: string;
   bbox: BoundingBox;
   /** `data` is a gzipped Mapbox Vector Tile. */
   tiles: (TileCoordinates & { data: Uint8Array })[];
@@ -37,6 +39,7 @@ interface ArchiveTile {
 const ATTRIBUTION = '© OpenStreetMap contributors (ODbL 1.0); Noto Sans (SIL OFL 1.1)';
 
 export function encodePack(content: PackContent): Uint8Array {
+  const { importId, bbox } = content;
   const parts: { offset: number; bytes: Uint8Array }[] = [];
   let sizeBytes = PMTILES_HEADER_BYTES;
   function appendSection(bytes: Uint8Array): PackSection {
@@ -61,11 +64,10 @@ export function encodePack(content: PackContent): Uint8Array {
     glyphs: mapValues(content.glyphs, appendSection),
   };
   const metadata = appendSection(
-    strToU8(JSON.stringify({ ...manifest, attribution: ATTRIBUTION })),
+    strToU8(JSON.stringify({ ...manifest, importId, attribution: ATTRIBUTION })),
   );
 
   const pack = new Uint8Array(sizeBytes);
-  const { bbox } = content;
   pack.set(encodePmtilesHeader({ directory, metadata, tileData, tileCount: tiles.length, bbox }));
   for (const { offset, bytes } of parts) pack.set(bytes, offset);
   return pack;

@@ -9,8 +9,8 @@ import type { Poi } from '../poi/poi.ts';
 import { decodePlaceIndex } from '../search/place-index-format.ts';
 import type { PlaceIndex } from '../search/place-index.ts';
 import {
+  assertPackVersion,
   decodePois,
-  PACK_FORMAT_VERSION,
   packManifestSchema,
   type PackManifest,
   type PackSection,
@@ -75,12 +75,8 @@ function parseManifest(bytes: Uint8Array): PackManifest {
   const [, json] = attempt((): unknown => JSON.parse(strFromU8(bytes)));
   const version = packManifestSchema.pick({ formatVersion: true }).safeParse(json)
     .data?.formatVersion;
-  if (version !== undefined && version !== PACK_FORMAT_VERSION) {
-    throw new FormatError(
-      version > PACK_FORMAT_VERSION ? 'NEWER_VERSION' : 'OLDER_VERSION',
-      `The pack has format version ${version}; expected ${PACK_FORMAT_VERSION}`,
-    );
-  }
+  if (version !== undefined) assertPackVersion(version);
+
   const { data: manifest, error } = packManifestSchema.safeParse(json);
   if (error) throw new FormatError('MALFORMED', `The pack's manifest is invalid: ${error.message}`);
   return manifest;

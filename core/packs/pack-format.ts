@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { decodeContainer, encodeContainer, type ContainerFormat } from '../binary/container.ts';
+import {
+  decodeContainer,
+  encodeContainer,
+  FormatError,
+  type ContainerFormat,
+} from '../binary/container.ts';
 import type { Poi } from '../poi/poi.ts';
 
 /** Increase it whenever the manifest or the format of any section changes. */
@@ -22,6 +27,14 @@ export const packManifestSchema = z.object({
 
 export type PackManifest = z.infer<typeof packManifestSchema>;
 export type PackSection = z.infer<typeof sectionSchema>;
+
+export function assertPackVersion(formatVersion: number): void {
+  if (formatVersion === PACK_FORMAT_VERSION) return;
+  throw new FormatError(
+    formatVersion > PACK_FORMAT_VERSION ? 'NEWER_VERSION' : 'OLDER_VERSION',
+    `The pack has format version ${formatVersion}; expected ${PACK_FORMAT_VERSION}`,
+  );
+}
 
 export function encodePois(pois: Poi[]): Uint8Array {
   return encodeContainer(POI_FORMAT, { metadata: pois, arrays: {} });

@@ -31,6 +31,7 @@ export function createTestPack(
 ): { bbox: BoundingBox; bytes: Uint8Array } {
   const bbox = computeBoundingBox([toGridPoint([westM, -500]), toGridPoint([eastM, 500])]);
   const bytes = encodePack({
+    importId: 'import-1',
     bbox,
     tiles: listTileCoordinates(bbox, MAX_TILE_ZOOM).map((coordinates) => ({
       ...coordinates,

@@ -1,4 +1,9 @@
+import { md5 } from '@noble/hashes/legacy';
+import { bytesToHex } from '@noble/hashes/utils';
+
 import type { FileStorage } from '../../src/services/files/file-storage.ts';
+
+export const FAKE_FILE_SCHEME = 'fake-file';
 
 export interface ByteStore {
   get: (path: string) => Promise<Uint8Array | undefined>;
@@ -22,6 +27,12 @@ export function createFakeFileStorage(store: ByteStore): FileStorage {
   const listPathsUnder = async (directory: string): Promise<string[]> =>
     (await store.keys()).filter((path) => path.startsWith(`${directory}/`));
 
+  async function readExistingFile(path: string): Promise<Uint8Array> {
+    const bytes = await store.get(path);
+    if (!bytes) throw new Error(`The file "${path}" does not exist`);
+    return bytes;
+  }
+
   return {
     readText: async (path) => {
       const bytes = await store.get(path);
@@ -29,11 +40,16 @@ export function createFakeFileStorage(store: ByteStore): FileStorage {
     },
     readBytes: (path) => store.get(path),
     getSize: async (path) => (await store.get(path))?.length,
+    getMd5: async (path) => {
+      const bytes = await store.get(path);
+      return bytes && computeMd5(bytes);
+    },
+    readRange: async (path, offset, length) =>
+      (await readExistingFile(path)).slice(offset, offset + length),
     write: (path, content) => store.update(path, () => appendContent(undefined, content)),
     append: (path, content) => store.update(path, (bytes) => appendContent(bytes, content)),
     move: async (fromPath, toPath) => {
-      const bytes = await store.get(fromPath);
-      if (!bytes) throw new Error(`The file "${fromPath}" does not exist`);
+      const bytes = await readExistingFile(fromPath);
       await store.update(toPath, () => bytes);
       await store.delMany([fromPath]);
     },
@@ -42,8 +58,13 @@ export function createFakeFileStorage(store: ByteStore): FileStorage {
       const paths = await listPathsUnder(directory);
       return [...new Set(paths.map((path) => path.slice(directory.length + 1).split('/')[0]))];
     },
-    getUri: (path) => `fake-file://${path}`,
+    getFreeBytes: async () => Infinity,
+    getUri: (path) => `${FAKE_FILE_SCHEME}://${path}`,
   };
+}
+
+export function computeMd5(bytes: Uint8Array): string {
+  return bytesToHex(md5(bytes));
 }
 
 function appendContent(

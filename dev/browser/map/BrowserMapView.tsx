@@ -5,24 +5,26 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 
 import { useRuntime } from '../../../src/hooks/common/useRuntime.ts';
 import type { CameraMove, MapAdapterProps } from '../../../src/services/map/map-adapter.ts';
-import { createMapStyle } from '../../../src/services/map/style/create-map-style.ts';
 import {
   createLineFeatures,
   LINE_LAYERS,
   LINE_SOURCE_ID,
 } from '../../../src/services/map/style/line-layers.ts';
 import { useCameraMove } from '../../../src/services/map/useCameraMove.ts';
-import { useScheme } from '../../../src/theme/usePalette.ts';
+import { useMapStyle } from '../../../src/services/map/useMapStyle.ts';
 import { BrowserMarker } from './BrowserMarker.tsx';
 import { forwardMapEvents } from './forward-map-events.ts';
+import { registerFileProtocols } from './register-file-protocols.ts';
 
 export function BrowserMapView(props: MapAdapterProps): ReactElement {
   const { camera, lines, markers, isInteractive } = props;
-  const { apiBaseUrl } = useRuntime().services;
-  const scheme = useScheme();
+  const { files } = useRuntime().services;
+  const style = useMapStyle();
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
   const getProps = useEffectEvent(() => props);
+
+  useEffect(() => registerFileProtocols(files), [files]);
 
   useEffect(() => {
     const container = containerRef.current;
@@ -41,11 +43,13 @@ export function BrowserMapView(props: MapAdapterProps): ReactElement {
   }, [isInteractive]);
 
   useEffect(() => {
-    const style = createMapStyle(scheme, `${apiBaseUrl}/v1/tiles/{z}/{x}/{y}`);
-    style.sources[LINE_SOURCE_ID] = { type: 'geojson', data: createLineFeatures(getProps().lines) };
-    style.layers.push(...LINE_LAYERS);
-    map?.setStyle(style as StyleSpecification);
-  }, [map, scheme, apiBaseUrl]);
+    const lineSource = { type: 'geojson', data: createLineFeatures(getProps().lines) };
+    map?.setStyle({
+      ...style,
+      sources: { ...style.sources, [LINE_SOURCE_ID]: lineSource },
+      layers: [...style.layers, ...LINE_LAYERS],
+    } as StyleSpecification);
+  }, [map, style]);
 
   useEffect(() => map && drawLines(map, lines), [map, lines]);
 

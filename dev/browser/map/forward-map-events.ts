@@ -55,5 +55,18 @@ export function forwardMapEvents(map: MapLibreMap, getHandlers: () => MapEvents)
   });
 
   map.on('render', () => (dataset.idle = 'false'));
-  map.on('idle', () => (dataset.idle = 'true'));
+  map.on('idle', () => {
+    dataset.idle = 'true';
+    dataset.streetNames = listDrawnStreetNames(map).join();
+  });
+
+  // A request without a response has status 0, which is expected while the server is unreachable.
+  map.on('error', ({ error }) => {
+    if (!('status' in error && error.status === 0)) console.error(error);
+  });
+}
+
+function listDrawnStreetNames(map: MapLibreMap): string[] {
+  const layers = map.getLayersOrder().filter((id) => id.endsWith('street-name'));
+  return map.queryRenderedFeatures({ layers }).map(({ properties }) => properties.name);
 }

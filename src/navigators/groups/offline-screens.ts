@@ -1,1 +1,3 @@
-export const offlineScreens = {};
+import { OfflineMapsScreen } from '../../screens/offline/OfflineMapsScreen.tsx';
+
+export const offlineScreens = { OfflineMaps: OfflineMapsScreen };

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStorage } from './file-storage.ts';
 
@@ -9,6 +9,16 @@ export const deviceFileStorage: FileStorage = {
   readText: async (path) => findFile(path)?.text(),
   readBytes: async (path) => findFile(path)?.bytes(),
   getSize: async (path) => findFile(path)?.size,
+  getMd5: async (path) => findFile(path)?.md5 ?? undefined,
+  readRange: async (path, offset, length) => {
+    const handle = getFile(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
   write: async (path, content) => {
     getFile(TEMPORARY_PATH).write(content);
     moveFile(TEMPORARY_PATH, path);
@@ -27,6 +37,7 @@ export const deviceFileStorage: FileStorage = {
     const directory = new Directory(getUri(path));
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
+  getFreeBytes: async () => Paths.availableDiskSpace,
   getUri,
 };
 

@@ -12,10 +12,10 @@ import type { NewPack } from '../../packs/packs.repository.ts';
 import type { RegionDto } from '../../regions/dto/region.dto.ts';
 import { listGlyphRanges, readGlyphRange } from '../../tiles/glyphs.ts';
 import type { LabelledTile } from '../tiles/build-tiles.ts';
-import { splitRegion } from './split-region.ts';
+import { chooseCellSizeM, splitRegion } from './split-region.ts';
 
 interface PackSource {
-  region: Pick<RegionDto, 'id' | 'name'>;
+  region: Pick<RegionDto, 'id' | 'importId' | 'name'>;
   graph: StreetGraph;
   catalog: PlaceCatalog;
   tiles: LabelledTile[];
@@ -27,7 +27,7 @@ const MAX_DISTRICT_COUNT = 6;
 /** Yields the packs of a region one at a time, so that only one is in memory. */
 export async function* buildPacks(source: PackSource): AsyncGenerator<NewPack> {
   const { region, graph, catalog, pois } = source;
-  const areas = splitRegion(graph);
+  const areas = splitRegion(graph, chooseCellSizeM(graph));
   for (const { key, cell, bbox } of areas) {
     const tiles = selectTiles(source.tiles, bbox);
     const districts = listMainDistricts(catalog, cell);
@@ -38,6 +38,7 @@ export async function* buildPacks(source: PackSource): AsyncGenerator<NewPack> {
       districts: districts.filter((district) => district !== name),
       bbox,
       bytes: encodePack({
+        importId: region.importId,
         bbox,
         tiles,
         glyphs: await readGlyphs(tiles),
@@ -78,8 +79,7 @@ function listMainDistricts(catalog: PlaceCatalog, cell: BoundingBox): string[] {
     records.flatMap(({ keywords = [] }) => keywords),
     (keyword) => keyword,
   );
-  const streets = records.filter(({ kind }) => kind === 'street');
-  return uniq(compact(streets.map(({ context }) => context)))
+  return uniq(compact(records.map(({ addresses }) => addresses?.[0].context)))
     .sort((a, b) => placeCounts[b] - placeCounts[a])
     .slice(0, MAX_DISTRICT_COUNT);
 }

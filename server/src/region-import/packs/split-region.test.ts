@@ -5,7 +5,7 @@ import { createTestGraph, toGridPoint } from '../../../../core/testing/street-ne
 import { splitRegion } from './split-region.ts';
 
 const splitStreets = (...paths: string[]) =>
-  splitRegion(createTestGraph(paths.map((path) => ({ path }))));
+  splitRegion(createTestGraph(paths.map((path) => ({ path }))), 16_000);
 
 describe('splitRegion', () => {
   it('keeps a small city in one area', () => {

@@ -12,15 +12,23 @@ export interface PackArea {
   bbox: BoundingBox;
 }
 
-const MAX_CELL_SIZE_M = 16_000;
+/** About 20 MB of pack. A city with fewer segments stays whole unless it is very wide. */
+const MAX_SMALL_CITY_SEGMENT_COUNT = 100_000;
+const SMALL_CITY_CELL_SIZE_M = 32_000;
+const LARGE_CITY_CELL_SIZE_M = 16_000;
 /** Lets a route near the edge of a cell take a detour outside it. */
 const OVERLAP_M = 1000;
 
+export function chooseCellSizeM(graph: StreetGraph): number {
+  const isSmallCity = graph.segmentIds.length <= MAX_SMALL_CITY_SEGMENT_COUNT;
+  return isSmallCity ? SMALL_CITY_CELL_SIZE_M : LARGE_CITY_CELL_SIZE_M;
+}
+
 /** Divides a graph into a grid of equal cells, and returns those that contain a street. */
-export function splitRegion(graph: StreetGraph): PackArea[] {
+export function splitRegion(graph: StreetGraph, maxCellSizeM: number): PackArea[] {
   const [west, south, east, north] = graph.metadata.bbox;
   const countCells = (lat: number, lng: number): number =>
-    Math.ceil(measureDistanceM({ lat: south, lng: west }, { lat, lng }) / MAX_CELL_SIZE_M);
+    Math.ceil(measureDistanceM({ lat: south, lng: west }, { lat, lng }) / maxCellSizeM);
   const [columnCount, rowCount] = [countCells(south, east), countCells(north, west)];
   const [width, height] = [(east - west) / columnCount, (north - south) / rowCount];
 

@@ -58,8 +58,12 @@ const PLACE_RULES: PlaceRule[] = [
   { key: 'tourism', kind: 'venue', importance: 0.15 },
   { key: 'office', kind: 'venue', importance: 0.1 },
   { key: 'man_made', values: ['bridge', 'tower'], kind: 'venue', importance: 0.2 },
+  { key: 'opening_hours', kind: 'venue', importance: 0.2 },
   { key: 'building', kind: 'venue', importance: 0.05 },
 ];
+
+/** The value of any other key is a category that riders may search for, such as `pharmacy`. */
+const KEYS_WITHOUT_CATEGORY: OsmTagKey[] = ['boundary', 'building', 'opening_hours', 'place'];
 
 /** What riders type for a category whose tag value is another word. */
 const CATEGORY_SYNONYMS = new Map([
@@ -94,7 +98,7 @@ export function classifyPlace(tags: OsmTags): PlaceClassification | undefined {
   if (!rule) return undefined;
 
   const { key, kind, importance, keywords } = rule;
-  const category = key === 'building' || kind === 'district' ? '' : (tags[key] ?? '');
+  const category = KEYS_WITHOUT_CATEGORY.includes(key) ? '' : (tags[key] ?? '');
   return {
     kind,
     importance: importance + (kind === 'park' || kind === 'venue' ? computeFameBonus(tags) : 0),

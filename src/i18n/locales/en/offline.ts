@@ -1,1 +1,41 @@
-export const offline = {};
+export const offline = {
+  title: 'Offline maps',
+  introduction: 'Download an area to search, plan and ride with no connection.',
+  storageUsed: '{{size}} used on this phone',
+  megabytes: '{{value, number}} MB',
+  yourArea: 'Your area',
+  yourPosition: 'Your position',
+  showOnMap: 'Shows this area on the map',
+  mapDate: 'Map from {{date}}',
+  addedDate: 'Added {{date}}',
+  credit: 'Map data © OpenStreetMap contributors, under the Open Database Licence.',
+  empty: {
+    title: 'No areas yet',
+    message: 'Areas to download appear here once Calmlane covers a city.',
+    action: 'Check again',
+  },
+  status: {
+    queued: 'Waiting to download',
+    progress: '{{received}} of {{size}}',
+    progressLabel: 'Download of {{name}}',
+    ready: 'Ready to use offline',
+    updatable: 'A newer map is available',
+  },
+  failures: {
+    network: 'The download stopped. It will continue where it left off.',
+    storage: 'There isn’t enough space on this phone. Free some up and try again.',
+    damaged: 'This map is damaged. Download it again.',
+    outdated: 'This version of the map is out of date. Download the current one.',
+    newerFormat: 'This map needs a newer version of Calmlane. Update the app first.',
+  },
+  actions: {
+    download: 'Download {{name}}',
+    cancel: 'Cancel the download of {{name}}',
+    update: 'Update',
+    delete: 'Delete {{name}}',
+  },
+  deletion: {
+    title: 'Delete {{name}}?',
+    message: 'This frees {{size}}. You will need a connection to plan routes there.',
+  },
+};

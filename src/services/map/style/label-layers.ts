@@ -1,5 +1,6 @@
 import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 
+import { LABEL_FONT } from '../../../../core/tiles/label-font.ts';
 import type { MapPalette } from '../../../theme/map-palettes.ts';
 import { matchClass } from './base-layers.ts';
 
@@ -8,7 +9,7 @@ export function createLabelLayers(source: string, palette: MapPalette): SymbolLa
   const label = {
     type: 'symbol',
     source,
-    layout: { 'text-field': ['get', 'name'], 'text-font': ['sans-serif'] },
+    layout: { 'text-field': ['get', 'name'], 'text-font': [LABEL_FONT] },
     paint: { 'text-color': palette.label, 'text-halo-color': palette.land, 'text-halo-width': 1.4 },
   } satisfies Partial<SymbolLayerSpecification>;
 
@@ -18,7 +19,7 @@ export function createLabelLayers(source: string, palette: MapPalette): SymbolLa
       id: `${source}-street-name`,
       'source-layer': 'street',
       minzoom: 14,
-      filter: matchClass('major', 'minor', 'path'),
+      filter: matchClass('major', 'minor', 'service', 'path'),
       layout: {
         ...label.layout,
         'symbol-placement': 'line',
