@@ -3,6 +3,7 @@ import { APP_GUARD } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
 
+import { AccountModule } from './account/account.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { SessionGuard } from './auth/session.guard.ts';
 import { createThrottlerOptions } from './common/throttler-options.ts';
@@ -27,6 +28,7 @@ import { WeatherModule } from './weather/weather.module.ts';
 @Module({
   imports: [
     ScheduleModule.forRoot(),
+    AccountModule,
     AuthModule,
     CommunityModule,
     DatabaseModule,

@@ -6,7 +6,6 @@ import { placesSlice } from './places/places-slice.ts';
 import { rideSlice } from './ride/ride-slice.ts';
 import { sessionSlice } from './session/session-slice.ts';
 import { settingsSlice } from './settings/settings-slice.ts';
-import { tripsSlice } from './trips/trips-slice.ts';
 import { writeQueueSlice } from './write-queue/write-queue-slice.ts';
 
 const reducer = combineSlices(
@@ -16,7 +15,6 @@ const reducer = combineSlices(
   rideSlice,
   sessionSlice,
   settingsSlice,
-  tripsSlice,
   writeQueueSlice,
 );
 

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const tripsSlice = createSlice({ name: 'trips', initialState: {}, reducers: {} });
