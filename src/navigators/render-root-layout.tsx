@@ -1,8 +1,20 @@
+import type { NavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { SyncPrompts } from '../components/sync/SyncPrompts.tsx';
 import { SheetHost } from '../components/ui/SheetHost.tsx';
 
+interface Props {
+  state: NavigationState;
+  children: ReactNode;
+}
+
 /** Wraps the root stack in the parts that need navigation but belong to no screen. */
-export function renderRootLayout({ children }: { children: ReactNode }): ReactElement {
-  return <SheetHost>{children}</SheetHost>;
+export function renderRootLayout({ state, children }: Props): ReactElement {
+  return (
+    <SheetHost>
+      {children}
+      <SyncPrompts routeName={state.routes[state.index].name} />
+    </SheetHost>
+  );
 }

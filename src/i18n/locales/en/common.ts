@@ -24,7 +24,6 @@ export const common = {
   },
   tabs: { Map: 'Map', Trips: 'Trips', Community: 'Community', Profile: 'Profile' },
   modes: { safe: 'Safe', fast: 'Fast', flat: 'Flat', cool: 'Cool' },
-  riskBands: { 0: 'Calm', 1: 'Quiet', 2: 'Moderate', 3: 'Busy', 4: 'Very busy' },
   safetyScore: { label: 'Safety score', description: 'Safety score {{score}} out of 100' },
   mapCredit: '© OpenStreetMap contributors',
   units: {
