@@ -2,9 +2,9 @@ import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import { i18n } from '../../i18n/i18n.ts';
 import type { MapMarker } from '../../services/map/map-adapter.ts';
 import { MARKER_COLORS } from '../../theme/map-palettes.ts';
-import { PALETTES } from '../../theme/palettes.ts';
 import { MapPin } from '../map/MapPin.tsx';
 import { PositionDot } from '../map/PositionDot.tsx';
+import { StopPin } from './StopPin.tsx';
 
 /** Above the pins of hazards and points of interest. */
 export const WAYPOINT_Z_INDEX = 5;
@@ -23,7 +23,7 @@ export function createStopMarkers(stops: readonly LatLng[]): MapMarker[] {
   return stops.map((position, index) => ({
     id: `stop-${index}`,
     position,
-    view: <MapPin color={PALETTES.light.text} text={String(index + 1)} size={26} />,
+    view: <StopPin index={index} />,
     accessibilityLabel: i18n.t('planner.waypoints.stop', { number: index + 1 }),
     zIndex: WAYPOINT_Z_INDEX,
   }));

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { containsPoint } from '../../../core/geo/bounding-box.ts';
+import type { LatLng } from '../../../core/geo/lat-lng.ts';
+import { useRegions } from '../../api/regions/useRegions.ts';
+import { AppText } from '../../components/ui/AppText.tsx';
+import { Card } from '../../components/ui/Card.tsx';
+import { Chip } from '../../components/ui/Chip.tsx';
+import type { MapViewport } from '../../services/map/map-adapter.ts';
+import { shadows, spacing } from '../../theme/metrics.ts';
+
+const CITY_ZOOM = 14;
+
+interface Props {
+  viewport: MapViewport;
+  onMoveCamera: (target: { center: LatLng; zoom: number }) => void;
+}
+
+/** Offers the covered cities while the map shows none of them. */
+export function CoverageCard({ viewport, onMoveCamera }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: regions } = useRegions();
+  const isCityInView = regions?.some(
+    ({ bbox, center }) =>
+      containsPoint(bbox, viewport.center) || containsPoint(viewport.bbox, center),
+  );
+
+  if (!regions || isCityInView) return null;
+  return (
+    <Card aria-live="polite" style={styles.card}>
+      <View>
+        <AppText weight="700">{t('map.coverage.title')}</AppText>
+        <AppText variant="detail" color="textSecondary">
+          {t(regions.length > 0 ? 'map.coverage.chooseCity' : 'map.coverage.noCities')}
+        </AppText>
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.cities}
+      >
+        {regions.map(({ id, name, center }) => (
+          <Chip
+            key={id}
+            icon="business-outline"
+            label={name}
+            onPress={() => onMoveCamera({ center, zoom: CITY_ZOOM })}
+          />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingBottom: spacing.md, boxShadow: shadows.floating },
+  cities: { gap: spacing.sm },
+});
