@@ -13,7 +13,7 @@ import { RoutePlanner } from '../services/routing/route-planner.ts';
 import { SessionManager } from '../services/session/session-manager.ts';
 import { TripLibrary } from '../services/trips/trip-library.ts';
 import { WeatherReminder } from '../services/weather/weather-reminder.ts';
-import { restorePlaces } from '../store/places/places-slice.ts';
+import { erasePlaces, restorePlaces } from '../store/places/places-slice.ts';
 import { restoreSettings } from '../store/settings/settings-slice.ts';
 import { createAppStore } from '../store/store.ts';
 import type { RuntimeBase, RuntimeProcess } from './runtime-base.ts';
@@ -63,6 +63,10 @@ function startAppRuntime(services: AppServices): AppRuntime {
   const ride = new RideController({ ...base, router, trips });
   const hazardAlerter = new HazardAlerter({ ...base, hazards, ride });
   const weatherReminder = new WeatherReminder(base);
+
+  session.registerCleanup(async ({ isDeleted }) => {
+    if (isDeleted) await erasePlaces(store);
+  });
 
   const processes: RuntimeProcess[] = [
     new QueryPersister(base),
