@@ -21,6 +21,11 @@ describe('buildStreetGraph', () => {
     expect(listNames([TOWN, exit])).toEqual(['Town']);
   });
 
+  it('drops a segment that is closed in both directions', () => {
+    const closed = { name: 'Closed', path: '0,0 50,50 8000,0', forward: undefined, isOneWay: true };
+    expect(listNames([TOWN, closed])).toEqual(['Town']);
+  });
+
   it('refuses an empty network', () => {
     expect(() => createTestGraph([])).toThrow('network.segments is empty');
   });

@@ -10,7 +10,7 @@ const UNASSIGNED = -1;
 
 /**
  * Returns the strongly connected component of each segment, numbered from the longest, or
- * `undefined` for a segment in a fragment. A network of only fragments counts as one component.
+ * `undefined` if it is closed or in a fragment. A network of only fragments is one component.
  */
 export function findSegmentComponents(network: StreetNetwork): (number | undefined)[] {
   const roots = findComponentRoots(network);
@@ -27,7 +27,8 @@ export function findSegmentComponents(network: StreetNetwork): (number | undefin
       .sort(([, a], [, b]) => b - a)
       .map(([root], component) => [root, component]),
   );
-  return network.segments.map(({ fromNode, toNode }) => {
+  return network.segments.map(({ fromNode, toNode, forward, backward }) => {
+    if (!forward && !backward) return undefined;
     if (componentsByRoot.size === 0) return 0;
     return roots[fromNode] === roots[toNode] ? componentsByRoot.get(roots[fromNode]) : undefined;
   });

@@ -144,6 +144,7 @@ describe('darkness', () => {
     [undefined, 'direct'],
     ['2026-06-21T18:00:00Z', 'direct'],
     ['2026-12-21T18:00:00Z', 'detour'],
+    ['20261221T19+01', 'detour'],
   ])('with departAt %s, takes the %s way past an unlit park', (departAt, expected) => {
     expect(chooseWay({ direct, departAt })).toBe(expected);
   });

@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns/parseISO';
+
 import type { StreetGraph } from '../graph/street-graph.ts';
 import { CostModel, SUN_WEIGHTS } from './costs/cost-model.ts';
 import { Exclusions } from './costs/exclusions.ts';
@@ -45,7 +47,7 @@ export class Router {
     }
     return {
       bike: BIKE_PROFILES[request.bikeType ?? 'city'],
-      isAfterDusk: request.departAt ? isDarkAt(new Date(request.departAt), request.origin) : false,
+      isAfterDusk: request.departAt ? isDarkAt(parseISO(request.departAt), request.origin) : false,
       hazardRisks: this.hazardRisks.get(hazards),
     };
   }

@@ -10,7 +10,7 @@ import { Router } from '../routing/router.ts';
 const GRID_ORIGIN: LatLng = { lat: 52.5, lng: 13.4 };
 
 /** Metres east and north of a point in Berlin. */
-export type GridPosition = readonly [eastM: number, northM: number];
+type GridPosition = readonly [eastM: number, northM: number];
 
 /** One segment. Streets whose paths start or end at the same position meet there. */
 export interface TestStreet

@@ -76,7 +76,7 @@ describe('POST /v1/routes', () => {
     ['mode', 'scenic'],
     ['avoidUnpaved', 'yes'],
     ['departAt', 'tonight'],
-    ['departAt', '2026-W23-1'],
+    ['departAt', '2026-02-30T12:00:00Z'],
     ['stops', Array(6).fill(ORIGIN)],
     ['stops', [[]]],
     ['stops', [null]],

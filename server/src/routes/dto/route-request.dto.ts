@@ -10,7 +10,6 @@ import {
   IsNumber,
   IsObject,
   IsOptional,
-  Matches,
   Max,
   Min,
   ValidateNested,
@@ -28,9 +27,6 @@ import {
   type RouteRequest,
 } from '../../../../core/routing/route-request.ts';
 import { LatLngDto } from '../../common/dto/lat-lng.dto.ts';
-
-/** ISO 8601 also has week and ordinal dates, which `Date` cannot parse. */
-const CALENDAR_DATE_PREFIX = /^\d{4}-\d{2}-\d{2}/;
 
 export class AvoidedStretchDto implements AvoidedStretch {
   /** A part of an earlier route's polyline. */
@@ -63,7 +59,6 @@ export class RouteRequestDto implements RouteRequest {
 
   /** ISO 8601. Without it the route is planned for daylight. */
   @IsOptional()
-  @Matches(CALENDAR_DATE_PREFIX, { message: '$property must start with a YYYY-MM-DD date' })
   @IsISO8601({ strict: true })
   departAt?: string;
 
@@ -100,7 +95,6 @@ export class RouteRequestDto implements RouteRequest {
 
   /** ISO 8601. Set by a reroute, so that a ride that began on Cool finishes on Cool. */
   @IsOptional()
-  @Matches(CALENDAR_DATE_PREFIX, { message: '$property must start with a YYYY-MM-DD date' })
   @IsISO8601({ strict: true })
   rideStartedAt?: string;
 }
