@@ -2,7 +2,7 @@ import { Logger } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 
 /** Well inside the app's own timeout, so that a rider gets the last value instead of an error. */
-const DEFAULT_TIMEOUT_MS = 4_000;
+const TIMEOUT_MS = 4_000;
 const RETRY_DELAY_MS = 30_000;
 const MAX_ENTRY_COUNT = 1_000;
 
@@ -15,7 +15,6 @@ interface FeedCacheOptions<Value> {
   /** Names the feed in the log. */
   name: string;
   maxAgeMs: number;
-  timeoutMs?: number;
   fetchValue: (url: string, signal: AbortSignal) => Promise<Value>;
 }
 
@@ -24,12 +23,7 @@ export class FeedCache<Value> {
   private readonly logger = new Logger(FeedCache.name);
   private readonly entries: LRUCache<string, { reading?: FeedReading<Value> }>;
 
-  constructor({
-    name,
-    maxAgeMs,
-    timeoutMs = DEFAULT_TIMEOUT_MS,
-    fetchValue,
-  }: FeedCacheOptions<Value>) {
+  constructor({ name, maxAgeMs, fetchValue }: FeedCacheOptions<Value>) {
     this.entries = new LRUCache({
       max: MAX_ENTRY_COUNT,
       ttl: maxAgeMs,
@@ -39,7 +33,7 @@ export class FeedCache<Value> {
       ignoreFetchAbort: true,
       fetchMethod: async (url, previousEntry, { options }) => {
         try {
-          const value = await fetchValue(url, AbortSignal.timeout(timeoutMs));
+          const value = await fetchValue(url, AbortSignal.timeout(TIMEOUT_MS));
           return { reading: { value, fetchedAt: new Date() } };
         } catch (error) {
           this.logger.warn(`The ${name} feed failed. ${String(error)}`);

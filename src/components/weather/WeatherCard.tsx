@@ -12,6 +12,7 @@ import { SkeletonBlock } from '../feedback/Skeleton.tsx';
 import { AppText } from '../ui/AppText.tsx';
 import { Icon } from '../ui/Icon.tsx';
 import { Touchable } from '../ui/Touchable.tsx';
+import { ReminderPositionTracker } from './ReminderPositionTracker.tsx';
 import { WeatherCardContent } from './WeatherCardContent.tsx';
 import { WeatherSheet } from './WeatherSheet.tsx';
 
@@ -65,6 +66,7 @@ export function WeatherCard({ position }: Props): ReactElement {
           </>
         )}
       </Touchable>
+      <ReminderPositionTracker fallbackPosition={position} />
       {isSheetOpen && <WeatherSheet state={state} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

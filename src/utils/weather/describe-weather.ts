@@ -2,7 +2,7 @@ import { takeWhile } from 'es-toolkit';
 
 import type { WeatherSnapshot } from '../../api/weather/weather-query.ts';
 import { i18n } from '../../i18n/i18n.ts';
-import { isWet } from './forecast.ts';
+import { getPrecipitationKind, isWet } from './forecast.ts';
 import { formatHour } from './format-weather.ts';
 
 export const OUTLOOK_HOUR_COUNT = 12;
@@ -30,8 +30,7 @@ export function describeOutlook(hours: WeatherSnapshot[]): string {
     (hour) => hour.precipMm !== null,
   );
   const change = knownHours.find((hour) => isWet(hour) !== isWet(first));
-  const wetKind = first.code === 'snow' ? 'snow' : 'rain';
-  const kind = isWet(first) ? wetKind : 'dry';
+  const kind = isWet(first) ? getPrecipitationKind(first) : 'dry';
 
   if (change) return i18n.t(`weather.until.${kind}`, { time: formatHour(change.at) });
   if (knownHours.length > 1) return i18n.t(`weather.lasting.${kind}`, { hours: knownHours.length });

@@ -35,6 +35,10 @@ export function listKnownHours(
   return hours.length > 0 ? hours : [weather];
 }
 
+export function getPrecipitationKind({ code }: WeatherSnapshot): 'rain' | 'snow' {
+  return code === 'snow' ? 'snow' : 'rain';
+}
+
 export function isWet({ precipMm }: WeatherSnapshot): boolean {
   return precipMm !== null && precipMm >= MIN_WET_PRECIP_MM;
 }

@@ -17,8 +17,7 @@ export const plus = {
   alwaysFree: 'Safe, Fast and Flat routes, hazard alerts and navigation are always free.',
   subscribe: 'Get Plus for {{price}} a month',
   terms: 'Renews monthly. Cancel any time in your app store.',
-  signIn: 'Sign in to get Plus',
-  signInToRestore: 'Have Plus? Sign in',
+  signInReason: 'Plus belongs to your account, so it follows you to any phone.',
   restore: 'Restore purchase',
   outcomes: {
     purchased: 'Thank you. Cool routes are unlocked.',
