@@ -21,7 +21,8 @@ export async function createApplication(
     ...options,
   });
   app.use(helmet());
-  app.use(compression());
+  // The fastest level: a route takes less than half the time to compress, for slightly more bytes.
+  app.use(compression({ level: 1 }));
   app.useBodyParser('json', {
     limit: TRIP_BODY_LIMIT,
     type: (request) => request.method === 'PUT' && request.url?.startsWith('/v1/trips/'),
