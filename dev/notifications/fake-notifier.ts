@@ -6,15 +6,16 @@ import type { NotificationContent, Notifier } from '../../src/services/notifier/
 export class FakeNotifier implements Notifier {
   readonly calls: (keyof Notifier)[] = [];
   scheduled: (NotificationContent & { time: Date })[] = [];
-  isPermitted = true;
+
+  constructor(private readonly permission: 'granted' | 'denied' = 'granted') {}
 
   async registerDevice(): Promise<boolean> {
     this.calls.push('registerDevice');
-    return this.isPermitted;
+    return this.hasPermission();
   }
 
   async hasPermission(): Promise<boolean> {
-    return this.isPermitted;
+    return this.permission === 'granted';
   }
 
   async schedule(time: Date, content: NotificationContent): Promise<void> {

@@ -17,8 +17,6 @@ function createLockedServer() {
   return server;
 }
 
-const createBlockedNotifier = () => Object.assign(new FakeNotifier(), { isPermitted: false });
-
 const setSwitch = (label: string, value: boolean) =>
   fireEvent(screen.getByLabelText(label), 'valueChange', value);
 
@@ -92,7 +90,7 @@ describe('the daily weather setting', () => {
   });
 
   it('stays off without permission, and explains why', async () => {
-    const services = { notifier: createBlockedNotifier() };
+    const services = { notifier: new FakeNotifier('denied') };
     const { getSettings } = await renderSettings({ services });
 
     setSwitch('Daily weather', true);
@@ -102,7 +100,9 @@ describe('the daily weather setting', () => {
   });
 
   it('opens the system settings from the explanation', async () => {
-    const { services } = await renderSettings({ services: { notifier: createBlockedNotifier() } });
+    const { services } = await renderSettings({
+      services: { notifier: new FakeNotifier('denied') },
+    });
     setSwitch('Daily weather', true);
 
     fireEvent.press(await screen.findByText('Open settings'));
@@ -113,7 +113,7 @@ describe('the daily weather setting', () => {
   it('warns when the permission was withdrawn later', async () => {
     await renderSettings({
       settings: { weatherNotifyTime: '07:30' },
-      services: { notifier: createBlockedNotifier() },
+      services: { notifier: new FakeNotifier('denied') },
     });
     expect(await screen.findByText(/blocking Calmlane’s notifications/)).toBeOnTheScreen();
   });
