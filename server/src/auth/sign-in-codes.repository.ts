@@ -17,11 +17,9 @@ interface RequestCounts {
 export class SignInCodesRepository {
   constructor(private readonly database: Database) {}
 
-  /** Makes other requests for the address, or from the IP, wait for this transaction to end. */
-  async lockRequests(email: string, ipHash: Buffer): Promise<void> {
-    for (const key of [email, ipHash.toString('hex')]) {
-      await this.database.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
-    }
+  /** Makes other transactions that lock `key` wait for the end of this one. */
+  async lockKey(key: string): Promise<void> {
+    await this.database.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
   }
 
   async countRequests(email: string, ipHash: Buffer, since: Date): Promise<RequestCounts> {

@@ -35,7 +35,10 @@ export class SignInCodesService {
       await this.repository.deleteRequest(requestId);
       throw error;
     }
-    await this.repository.activateCode(requestId, email, this.hashCode(email, code));
+    await this.database.runTransaction(async () => {
+      await this.repository.lockKey(email);
+      await this.repository.activateCode(requestId, email, this.hashCode(email, code));
+    });
   }
 
   /** Runs `operation` if the code is valid. The code stays usable if `operation` throws. */
@@ -72,7 +75,8 @@ export class SignInCodesService {
   /** Counts a request against both limits, and returns its id. */
   private admitRequest(email: string, ipHash: Buffer): Promise<string> {
     return this.database.runTransaction(async () => {
-      await this.repository.lockRequests(email, ipHash);
+      await this.repository.lockKey(email);
+      await this.repository.lockKey(ipHash.toString('hex'));
       const now = new Date();
       const since = subHours(now, LIMIT_WINDOW_HOURS);
       const { addressCount, ipCount } = await this.repository.countRequests(email, ipHash, since);

@@ -7,7 +7,7 @@ import { ApiError } from '../common/api-error.ts';
 import { InjectConfig, type ServerConfig } from '../config/server-config.ts';
 
 /** Covers the whole SMTP exchange, and leaves time to answer within the app's 10 s timeout. */
-export const SEND_TIMEOUT_MS = 6000;
+const SEND_TIMEOUT_MS = 6000;
 
 @Injectable()
 export class SignInMailer {

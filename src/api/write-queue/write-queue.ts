@@ -25,7 +25,7 @@ import {
 const MAX_BACKOFF_MS = 60_000;
 
 /** A write that crashes the server this often counts as refused, so that it blocks no other. */
-const MAX_SERVER_FAILURE_COUNT = 8;
+const MAX_SERVER_CRASH_COUNT = 8;
 
 interface Dependencies extends RuntimeBase {
   session: SessionManager;
@@ -36,7 +36,8 @@ export class WriteQueue implements RuntimeProcess {
   private readonly kinds = new Map<string, WriteKind<unknown> & WriteHandler<unknown>>();
   private subscriptions: (() => void)[] = [];
   private isSending = false;
-  private failureCount = 0;
+  /** The failures since the last write was sent or refused. */
+  private failures: unknown[] = [];
   private throttledUntil = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private lastSave = Promise.resolve();
@@ -126,13 +127,13 @@ export class WriteQueue implements RuntimeProcess {
       await kind.send(write);
       this.dependencies.store.dispatch(removeWrite(write.id));
     } catch (error) {
-      this.failureCount += 1;
+      this.failures.push(error);
       if (this.isRetryable(error)) return this.scheduleRetry(error);
       this.dependencies.store.dispatch(setRefusal({ id: write.id, refusal: describeError(error) }));
     } finally {
       this.isSending = false;
     }
-    this.failureCount = 0;
+    this.failures = [];
     void this.flush();
   }
 
@@ -143,9 +144,8 @@ export class WriteQueue implements RuntimeProcess {
   }
 
   private isRetryable(error: unknown): boolean {
-    if (hasErrorCode(error, 'INTERNAL_SERVER_ERROR')) {
-      return this.failureCount < MAX_SERVER_FAILURE_COUNT;
-    }
+    const crashes = this.failures.filter((each) => hasErrorCode(each, 'INTERNAL_SERVER_ERROR'));
+    if (crashes.length >= MAX_SERVER_CRASH_COUNT) return false;
     return isTransientError(error) || (error instanceof ApiError && error.status === 401);
   }
 
@@ -153,8 +153,8 @@ export class WriteQueue implements RuntimeProcess {
     if (error instanceof ApiError && error.retryAfterS) {
       this.throttledUntil = Date.now() + error.retryAfterS * 1000;
     }
-    if (this.findNextWrite())
-      this.scheduleFlush(computeBackoffMs(this.failureCount, MAX_BACKOFF_MS));
+    const delayMs = computeBackoffMs(this.failures.length, MAX_BACKOFF_MS);
+    if (this.findNextWrite()) this.scheduleFlush(delayMs);
   }
 
   private scheduleFlush(delayMs: number): void {
