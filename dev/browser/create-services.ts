@@ -19,9 +19,9 @@ import { BrowserMapView } from './map/BrowserMapView.tsx';
 
 /** Stand-ins for what a browser lacks. The `api` query parameter selects another server. */
 export function createServices(): AppServices {
+  const parameters = new URLSearchParams(location.search);
   const apiBaseUrl =
-    new URLSearchParams(location.search).get('api') ??
-    `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`;
+    parameters.get('api') ?? `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`;
 
   return {
     apiBaseUrl,
@@ -33,7 +33,7 @@ export function createServices(): AppServices {
     speech: browserSpeech,
     sharing: browserSharing,
     haptics: { playAlert: () => undefined },
-    notifier: new FakeNotifier(),
+    notifier: new FakeNotifier(parameters.has('denyNotifications') ? 'denied' : 'granted'),
     backgroundTask: new FakeBackgroundTask(),
     TimePicker: BrowserTimePicker,
     createBilling: createDevelopmentBilling,
