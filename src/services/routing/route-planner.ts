@@ -33,8 +33,9 @@ export class RoutePlanner {
     const waypoints = [request.origin, ...(request.stops ?? []), request.destination];
     const packs = selectPacksForRoute(library.listPacks(), waypoints);
     if (packs.length === 0) return undefined;
+    const hazards = this.dependencies.hazards.listRoutingHazards();
     try {
-      return (await library.loadRouter(packs))?.planRoute(request);
+      return (await library.loadRouter(packs))?.planRoute(request, hazards);
     } catch (error) {
       if (!(error instanceof RoutingError)) throw error;
       // The missing link may lie outside the packs, so only the server can rule out a route.

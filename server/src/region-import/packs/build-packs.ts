@@ -15,7 +15,7 @@ import type { LabelledTile } from '../tiles/build-tiles.ts';
 import { chooseCellSizeM, splitRegion } from './split-region.ts';
 
 interface PackSource {
-  region: Pick<RegionDto, 'id' | 'importId' | 'name'>;
+  region: Pick<RegionDto, 'id' | 'importId' | 'name' | 'center'>;
   graph: StreetGraph;
   catalog: PlaceCatalog;
   tiles: LabelledTile[];
@@ -27,7 +27,7 @@ const MAX_DISTRICT_COUNT = 6;
 /** Yields the packs of a region one at a time, so that only one is in memory. */
 export async function* buildPacks(source: PackSource): AsyncGenerator<NewPack> {
   const { region, graph, catalog, pois } = source;
-  const areas = splitRegion(graph, chooseCellSizeM(graph));
+  const areas = splitRegion(graph, region.center, chooseCellSizeM(graph));
   for (const { key, cell, bbox } of areas) {
     const tiles = selectTiles(source.tiles, bbox);
     const districts = listMainDistricts(catalog, cell);

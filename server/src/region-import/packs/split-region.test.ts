@@ -4,25 +4,38 @@ import { containsPoint } from '../../../../core/geo/bounding-box.ts';
 import { createTestGraph, toGridPoint } from '../../../../core/testing/street-networks.ts';
 import { splitRegion } from './split-region.ts';
 
-const splitStreets = (...paths: string[]) =>
-  splitRegion(createTestGraph(paths.map((path) => ({ path }))), 16_000);
+/** Splits a diagonal road from (-radiusKm, -radiusKm) to (radiusKm, radiusKm) into 10 km cells. */
+function splitDiagonal(radiusKm: number, centerM = 0) {
+  const streets = Array.from({ length: 2 * radiusKm }, (_, index) => {
+    const startM = (index - radiusKm) * 1000 + 500;
+    return { path: `${startM},${startM} ${startM + 1000},${startM + 1000}` };
+  });
+  return splitRegion(createTestGraph(streets), toGridPoint([centerM, centerM]), 10_000);
+}
+
+const countAreasWith = (areas: ReturnType<typeof splitRegion>, ...offsetsM: number[]) =>
+  areas.filter(({ bbox }) =>
+    offsetsM.every((each) => containsPoint(bbox, toGridPoint([each, each]))),
+  ).length;
 
 describe('splitRegion', () => {
-  it('keeps a small city in one area', () => {
-    expect(splitStreets('0,0 9000,0', '9000,0 9000,9000')).toHaveLength(1);
+  it('keeps a city of under two cells in one area', () => {
+    expect(splitDiagonal(9)).toHaveLength(1);
+  });
+
+  it('covers the surroundings of the centre with one area', () => {
+    expect(countAreasWith(splitDiagonal(15, 5000), 0, 10_000)).toBe(1);
   });
 
   it('lets neighbouring areas overlap', () => {
-    const areas = splitStreets('0,0 20000,0', '20000,0 30000,100');
-
-    expect(areas.filter(({ bbox }) => containsPoint(bbox, toGridPoint([15_500, 0])))).toHaveLength(
-      2,
-    );
+    expect(countAreasWith(splitDiagonal(15), 5500)).toBe(2);
   });
 
-  it('leaves out a cell without a street', () => {
-    const areas = splitStreets('0,0 30000,0', '30000,0 30000,29000', '30000,29000 30000,30000');
-
-    expect(areas.map(({ key }) => key).sort()).toEqual(['0-0', '1-0', '1-1']);
+  it('leaves out the cells without a street', () => {
+    expect(
+      splitDiagonal(15)
+        .map(({ key }) => key)
+        .sort(),
+    ).toEqual(['0-0', '1-1', '2-2']);
   });
 });

@@ -1,9 +1,13 @@
+import { range } from 'es-toolkit';
+
 import { expandBoundingBox, type BoundingBox } from '../../../../core/geo/bounding-box.ts';
-import { measureDistanceM } from '../../../../core/geo/distance.ts';
+import { offsetPoint } from '../../../../core/geo/distance.ts';
+import type { LatLng } from '../../../../core/geo/lat-lng.ts';
+import { findFloorIndex } from '../../../../core/geo/polyline.ts';
 import { getSegmentPoints } from '../../../../core/graph/points.ts';
 import type { StreetGraph } from '../../../../core/graph/street-graph.ts';
 
-export interface PackArea {
+interface PackArea {
   /** Column and row in the region's grid. */
   key: string;
   /** The grid cell, which no other area's cell overlaps. */
@@ -12,10 +16,10 @@ export interface PackArea {
   bbox: BoundingBox;
 }
 
-/** About 20 MB of pack. A city with fewer segments stays whole unless it is very wide. */
-const MAX_SMALL_CITY_SEGMENT_COUNT = 100_000;
-const SMALL_CITY_CELL_SIZE_M = 32_000;
-const LARGE_CITY_CELL_SIZE_M = 16_000;
+const MAX_SMALL_CITY_SEGMENT_COUNT = 70_000;
+const SMALL_CITY_CELL_SIZE_M = 20_000;
+/** Keeps the centre of a city as dense as Berlin under 40 MB. */
+const LARGE_CITY_CELL_SIZE_M = 12_000;
 /** Lets a route near the edge of a cell take a detour outside it. */
 const OVERLAP_M = 1000;
 
@@ -24,25 +28,41 @@ export function chooseCellSizeM(graph: StreetGraph): number {
   return isSmallCity ? SMALL_CITY_CELL_SIZE_M : LARGE_CITY_CELL_SIZE_M;
 }
 
-/** Divides a graph into a grid of equal cells, and returns those that contain a street. */
-export function splitRegion(graph: StreetGraph, maxCellSizeM: number): PackArea[] {
+/**
+ * Divides a graph into a grid, and returns the cells that contain a street. One cell is centred on
+ * `center`, so that one pack covers the inner city.
+ */
+export function splitRegion(graph: StreetGraph, center: LatLng, cellSizeM: number): PackArea[] {
   const [west, south, east, north] = graph.metadata.bbox;
-  const countCells = (lat: number, lng: number): number =>
-    Math.ceil(measureDistanceM({ lat: south, lng: west }, { lat, lng }) / maxCellSizeM);
-  const [columnCount, rowCount] = [countCells(south, east), countCells(north, west)];
-  const [width, height] = [(east - west) / columnCount, (north - south) / rowCount];
+  const corner = offsetPoint(center, cellSizeM, cellSizeM);
+  const lngs = listCellEdges(west, east, center.lng, corner.lng - center.lng);
+  const lats = listCellEdges(south, north, center.lat, corner.lat - center.lat);
 
   const areas = new Map<string, PackArea>();
   for (let segment = 0; segment < graph.segmentIds.length; segment++) {
     const [{ lat, lng }] = getSegmentPoints(graph, segment);
-    const column = Math.min(Math.floor((lng - west) / width), columnCount - 1);
-    const row = Math.min(Math.floor((lat - south) / height), rowCount - 1);
+    const column = Math.min(findFloorIndex(lngs, lng), lngs.length - 2);
+    const row = Math.min(findFloorIndex(lats, lat), lats.length - 2);
     const key = `${column}-${row}`;
     if (areas.has(key)) continue;
 
-    const [cellWest, cellSouth] = [west + column * width, south + row * height];
-    const cell: BoundingBox = [cellWest, cellSouth, cellWest + width, cellSouth + height];
+    const cell: BoundingBox = [lngs[column], lats[row], lngs[column + 1], lats[row + 1]];
     areas.set(key, { key, cell, bbox: expandBoundingBox(cell, OVERLAP_M) });
   }
   return [...areas.values()];
+}
+
+/** The outer cells stretch to fit, and a remainder under half a cell joins the central one. */
+function listCellEdges(min: number, max: number, center: number, cellSize: number): number[] {
+  function listInnerEdges(from: number, length: number, direction: 1 | -1): number[] {
+    const cellCount = Math.round(length / cellSize);
+    return range(cellCount).map((index) => from + (direction * index * length) / cellCount);
+  }
+  const [low, high] = [center - cellSize / 2, center + cellSize / 2];
+  return [
+    min,
+    ...listInnerEdges(low, low - min, -1).reverse(),
+    ...listInnerEdges(high, max - high, 1),
+    max,
+  ];
 }

@@ -2,7 +2,7 @@ import { compact, groupBy, minBy, uniq } from 'es-toolkit';
 
 import { computeBoundingBox, getCenter } from '../../../../core/geo/bounding-box.ts';
 import { measureDistanceM } from '../../../../core/geo/distance.ts';
-import { toLatLng, type LatLng } from '../../../../core/geo/lat-lng.ts';
+import { toLatLng } from '../../../../core/geo/lat-lng.ts';
 import { getPointAtOffset, measurePolyline } from '../../../../core/geo/polyline.ts';
 import type { PlaceRecord, StreetAddress } from '../../../../core/search/place-record.ts';
 import { getPoints, type OsmExtract } from '../osm/osm-extract.ts';

@@ -16,6 +16,7 @@ type NameFinder = (point: LatLng) => string | undefined;
 
 /** Points in one cell, about 100 m wide, share a result. */
 const CELLS_PER_DEGREE = 1000;
+const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 
 /** How far from its node a settlement's name applies, by the node's `place` tag. */
 const DISTRICT_RADII_M: Record<string, number> = {
@@ -32,10 +33,11 @@ export function createLocalityFinder(extract: OsmExtract): LocalityFinder {
   const findBoundaryName = createBoundaryFinder(extract);
   const findDistrictName = createNodeFinder(extract, DISTRICT_RADII_M);
   const findCityName = createNodeFinder(extract, CITY_RADII_M);
-  const localitiesByCell = new Map<string, Locality>();
+  const localitiesByCell = new Map<number, Locality>();
 
   return (point) => {
-    const cell = `${Math.round(point.lat * CELLS_PER_DEGREE)},${Math.round(point.lng * CELLS_PER_DEGREE)}`;
+    const row = Math.round(point.lat * CELLS_PER_DEGREE);
+    const cell = row * COLUMN_COUNT + Math.round(point.lng * CELLS_PER_DEGREE);
     const locality = localitiesByCell.get(cell) ?? {
       district: findBoundaryName(point) ?? findDistrictName(point),
       city: findCityName(point),

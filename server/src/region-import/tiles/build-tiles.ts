@@ -1,8 +1,9 @@
 import { gzipSync } from 'node:zlib';
 
 import { geoJSONToTile } from '@maplibre/geojson-vt';
-import { fromGeojsonVt, type Feature } from '@maplibre/vt-pbf';
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { groupBy, mapValues, pickBy } from 'es-toolkit';
+import type { FeatureCollection, Geometry } from 'geojson';
 
 import type { BoundingBox } from '../../../../core/geo/bounding-box.ts';
 import {
@@ -15,7 +16,7 @@ import {
 import type { Tile } from '../../tiles/tile.ts';
 import type { OsmExtract } from '../osm/osm-extract.ts';
 import { collectFeatures } from './collect-features.ts';
-import type { TileFeature } from './tile-feature.ts';
+import type { SimpleGeometry, TileFeature } from './tile-feature.ts';
 
 export interface LabelledTile extends Tile {
   /** The names in the tile, which determine the glyphs that drawing it needs. */
@@ -28,7 +29,7 @@ const BUFFER = 128;
 const MIN_AREA_SIZE = 48;
 const OVERVIEW_TOLERANCE = 8;
 const DETAIL_TOLERANCE = 1;
-const MIN_STREET_NAME_ZOOM = 12;
+const MIN_STREET_NAME_ZOOM = 13;
 
 /** Returns the non-empty vector tiles that intersect `bbox`, for every zoom level. */
 export function buildTiles(extract: OsmExtract, bbox: BoundingBox): LabelledTile[] {
@@ -84,39 +85,45 @@ function assignToTiles(
   return tiles.values();
 }
 
-function encodeTile(features: TileFeature[], coordinates: TileCoordinates): Uint8Array {
-  const layers = mapValues(
-    groupBy(features, ({ classification }) => classification.layer),
-    (layerFeatures) => ({ features: mergeFeatures(clipFeatures(layerFeatures, coordinates)) }),
-  );
-  const filledLayers = pickBy(layers, (layer) => layer.features.length > 0);
-  return fromGeojsonVt(filledLayers, { version: 2, extent: EXTENT });
-}
-
-function clipFeatures(features: TileFeature[], { z, x, y }: TileCoordinates): Feature[] {
-  const geoJsonFeatures = features.map(({ classification, getGeometry }) => {
-    const { layer, minZoom, name, ...properties } = classification;
-    const hasName = name && (layer === 'place' || z >= MIN_STREET_NAME_ZOOM);
-    return {
-      type: 'Feature' as const,
-      geometry: getGeometry(),
-      properties: hasName ? { ...properties, name } : properties,
-    };
-  });
-  return geoJSONToTile({ type: 'FeatureCollection', features: geoJsonFeatures }, z, x, y, {
+function encodeTile(features: TileFeature[], { z, x, y }: TileCoordinates): Uint8Array {
+  const options = {
     clip: true,
     extent: EXTENT,
     buffer: BUFFER,
     // The library does not simplify at its own `maxZoom`.
     maxZoom: MAX_TILE_ZOOM + 1,
     tolerance: z === MAX_TILE_ZOOM ? DETAIL_TOLERANCE : OVERVIEW_TOLERANCE,
-  }).features;
+  };
+  const layers = mapValues(
+    groupBy(features, ({ classification }) => classification.layer),
+    (layerFeatures) => geoJSONToTile(mergeFeatures(layerFeatures, z), z, x, y, options),
+  );
+  const filledLayers = pickBy(layers, (layer) => layer.features.length > 0);
+  return fromGeojsonVt(filledLayers, { version: 2, extent: EXTENT });
 }
 
-/** Merges features with equal properties, which makes the tile smaller and quicker to parse. */
-function mergeFeatures(features: Feature[]): Feature[] {
-  const groups = groupBy(features, ({ tags }) => `${tags?.class}/${tags?.name}`);
-  return Object.values(groups).map(
-    (group) => ({ ...group[0], geometry: group.map(({ geometry }) => geometry).flat() }) as Feature,
+/** Merges features with equal properties, which makes a tile smaller and quicker to parse. */
+function mergeFeatures(features: TileFeature[], z: number): FeatureCollection {
+  const getName = ({ classification: { layer, name } }: TileFeature): string | undefined =>
+    layer === 'place' || z >= MIN_STREET_NAME_ZOOM ? name : undefined;
+  const groups = groupBy(
+    features,
+    (each) => (each.classification.class ?? '') + (getName(each) ?? ''),
   );
+  return {
+    type: 'FeatureCollection',
+    features: Object.values(groups).map((group) => ({
+      type: 'Feature',
+      properties: pickBy(
+        { class: group[0].classification.class, name: getName(group[0]) },
+        Boolean,
+      ),
+      geometry: mergeGeometries(group.map(({ getGeometry }) => getGeometry())),
+    })),
+  };
+}
+
+function mergeGeometries(geometries: SimpleGeometry[]): Geometry {
+  const coordinates = geometries.map((geometry) => geometry.coordinates);
+  return { type: `Multi${geometries[0].type}`, coordinates } as Geometry;
 }

@@ -23,7 +23,8 @@ const STREET_RULES: ClassRule[] = [
 ];
 
 const PLACE_RULES: ClassRule[] = [
-  { values: ['city', 'town'], class: 'city', minZoom: MIN_TILE_ZOOM },
+  { values: ['city'], class: 'city', minZoom: MIN_TILE_ZOOM },
+  { values: ['town'], class: 'district', minZoom: MIN_TILE_ZOOM },
   { values: ['suburb', 'village'], class: 'district', minZoom: 10 },
   { values: ['quarter', 'neighbourhood', 'hamlet'], class: 'neighbourhood', minZoom: 13 },
 ];

@@ -48,7 +48,7 @@ function collectLines({ ways, coordinates }: OsmExtract): TileFeature[] {
     const classification = classifyLine(tags);
     return classification ? [{ classification, nodeIndexes }] : [];
   });
-  const groups = groupBy(lines, ({ classification }) => JSON.stringify(classification));
+  const groups = groupBy(lines, ({ classification }) => Object.values(classification).join());
   return Object.values(groups).flatMap((group) =>
     joinLines(group.map(({ nodeIndexes }) => nodeIndexes)).map((nodeIndexes) =>
       createLineFeature(group[0].classification, coordinates, nodeIndexes),

@@ -1,9 +1,11 @@
-import type { Geometry } from 'geojson';
+import type { LineString, Point, Polygon } from 'geojson';
 
 import { computeBoundingBox, type BoundingBox } from '../../../../core/geo/bounding-box.ts';
 import { getPoints, getPositions, type NodeCoordinates } from '../osm/osm-extract.ts';
 
-export type TileLayer = 'water' | 'waterway' | 'park' | 'building' | 'railway' | 'street' | 'place';
+export type SimpleGeometry = Point | LineString | Polygon;
+
+type TileLayer = 'water' | 'waterway' | 'park' | 'building' | 'railway' | 'street' | 'place';
 
 export interface FeatureClassification {
   layer: TileLayer;
@@ -16,7 +18,7 @@ export interface TileFeature {
   classification: FeatureClassification;
   bbox: BoundingBox;
   /** Built on demand, because a city's geometry as GeoJSON takes hundreds of megabytes. */
-  getGeometry: () => Geometry;
+  getGeometry: () => SimpleGeometry;
 }
 
 export function createLineFeature(

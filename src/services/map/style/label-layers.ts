@@ -13,21 +13,26 @@ export function createLabelLayers(source: string, palette: MapPalette): SymbolLa
     paint: { 'text-color': palette.label, 'text-halo-color': palette.land, 'text-halo-width': 1.4 },
   } satisfies Partial<SymbolLayerSpecification>;
 
-  return [
-    {
-      ...label,
-      id: `${source}-street-name`,
-      'source-layer': 'street',
-      minzoom: 14,
-      filter: matchClass('major', 'minor', 'service', 'path'),
-      layout: {
-        ...label.layout,
-        'symbol-placement': 'line',
-        'symbol-spacing': 360,
-        'text-pitch-alignment': 'viewport',
-        'text-size': ['interpolate', ['linear'], ['zoom'], 14, 11, 17, 14],
-      },
+  const createStreetNames = (minzoom: number, classes: string[]): SymbolLayerSpecification => ({
+    ...label,
+    id: `${source}-${classes[0]}-street-name`,
+    'source-layer': 'street',
+    minzoom,
+    filter: matchClass(...classes),
+    layout: {
+      ...label.layout,
+      'symbol-placement': 'line',
+      'symbol-spacing': 300,
+      'text-max-angle': 30,
+      'text-pitch-alignment': 'viewport',
+      'text-size': ['interpolate', ['linear'], ['zoom'], 14, 11, 17, 14],
     },
+  });
+
+  // Where labels collide, the later layer wins.
+  return [
+    createStreetNames(14, ['minor', 'service', 'path']),
+    createStreetNames(13, ['major']),
     {
       ...label,
       id: `${source}-place-name`,
