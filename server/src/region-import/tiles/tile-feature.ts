@@ -1,7 +1,7 @@
 import type { LineString, Point, Polygon } from 'geojson';
 
-import { computeBoundingBox, type BoundingBox } from '../../../../core/geo/bounding-box.ts';
-import { getPoints, getPositions, type NodeCoordinates } from '../osm/osm-extract.ts';
+import type { BoundingBox } from '../../../../core/geo/bounding-box.ts';
+import { computeNodeBounds, getPositions, type NodeCoordinates } from '../osm/osm-extract.ts';
 
 export type SimpleGeometry = Point | LineString | Polygon;
 
@@ -28,7 +28,7 @@ export function createLineFeature(
 ): TileFeature {
   return {
     classification,
-    bbox: computeBoundingBox(getPoints(coordinates, nodeIndexes)),
+    bbox: computeNodeBounds(coordinates, nodeIndexes),
     getGeometry: () => ({
       type: 'LineString',
       coordinates: getPositions(coordinates, nodeIndexes),
@@ -44,7 +44,7 @@ export function createPolygonFeature(
 ): TileFeature {
   return {
     classification,
-    bbox: computeBoundingBox(getPoints(coordinates, rings[0])),
+    bbox: computeNodeBounds(coordinates, rings[0]),
     getGeometry: () => ({
       type: 'Polygon',
       coordinates: rings.map((ring) => getPositions(coordinates, ring)),
