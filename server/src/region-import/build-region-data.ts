@@ -74,18 +74,16 @@ export async function buildRegionData(
     importedAt: new Date(),
   };
 
+  const pois = extractPois(extract, bbox);
+  const neighbourhoods = extractNeighbourhoods(extract, region);
+
+  // Memory peaks while tiles are built, and most nodes, such as trees and kerbs, have no later use.
+  extract.nodes = extract.nodes.filter(({ tags }) => tags.name ?? tags['addr:housenumber']);
   onProgress?.('Building tiles', 0.5);
   const tiles = buildTiles(extract, bbox);
 
   onProgress?.('Collecting places', 0.7);
-  return {
-    region,
-    graph,
-    tiles,
-    catalog: collectPlaces(extract, region),
-    pois: extractPois(extract, bbox),
-    neighbourhoods: extractNeighbourhoods(extract, region),
-  };
+  return { region, graph, tiles, catalog: collectPlaces(extract, region), pois, neighbourhoods };
 }
 
 /** The network is much larger than the graph, and is released when this function returns. */

@@ -1,23 +1,14 @@
+import { partition } from 'es-toolkit';
 import whichPolygon from 'which-polygon';
 
-import { getPositions, type NodeCoordinates } from './osm-extract.ts';
+import { joinLines } from '../tiles/join-lines.ts';
+import { getPositions, isClosedWay, type NodeCoordinates } from './osm-extract.ts';
 
-/** Joins lists of node ids end to end, in any order and direction. Drops rings that stay open. */
+/** Joins ways end to end, in any order and direction. Drops the rings that stay open. */
 export function joinRings(ways: number[][]): number[][] {
-  const unusedWays = [...ways];
-  const rings: number[][] = [];
-  for (let ring = unusedWays.pop(); ring; ring = unusedWays.pop()) {
-    const lastId = ring.at(-1);
-    if (ring[0] === lastId) {
-      rings.push(ring);
-      continue;
-    }
-    const nextIndex = unusedWays.findLastIndex((way) => way[0] === lastId || way.at(-1) === lastId);
-    if (nextIndex === -1) continue;
-    const [next] = unusedWays.splice(nextIndex, 1);
-    unusedWays.push(ring.concat((next[0] === lastId ? next : next.toReversed()).slice(1)));
-  }
-  return rings;
+  const isRing = (nodeIndexes: number[]): boolean => isClosedWay({ nodeIndexes });
+  const [rings, parts] = partition(ways, isRing);
+  return rings.concat(joinLines(parts).filter(isRing));
 }
 
 /** Returns each outer ring followed by the inner rings that lie in it. */

@@ -1,7 +1,9 @@
+import { meanBy } from 'es-toolkit';
+
 import type { LatLng } from '../../../../core/geo/lat-lng.ts';
 import type { NetworkSegment } from '../../../../core/graph/street-network.ts';
 import { listRiddenAttributes } from '../network/draft-segment.ts';
-import { computeMean, sampleLine } from '../spatial/line-samples.ts';
+import { sampleLine } from '../spatial/line-samples.ts';
 import { indexPoints } from '../spatial/point-index.ts';
 import { raiseRisk } from './way-risk.ts';
 
@@ -17,7 +19,7 @@ export function addCrashRisk(segments: NetworkSegment[], crashSites: LatLng[]): 
     const crashesBySample = sampleLine(segment.points).map(({ point }) =>
       findCrashes(point, CRASH_RADIUS_M),
     );
-    const gapShare = computeMean(
+    const gapShare = meanBy(
       crashesBySample,
       (crashes) => 1 - (1 - GAP_SHARE_PER_CRASH) ** crashes.length,
     );

@@ -3,7 +3,6 @@ import { describe, expect, it } from 'vitest';
 import { measurePolyline } from '../../../../core/geo/polyline.ts';
 import {
   buildFirstSegment,
-  buildTestNetwork,
   GERMANY,
   getEastM,
   listStreetNames,

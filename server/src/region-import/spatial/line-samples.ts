@@ -1,3 +1,5 @@
+import { meanBy } from 'es-toolkit';
+
 import { measureBearing } from '../../../../core/geo/distance.ts';
 import type { LatLng } from '../../../../core/geo/lat-lng.ts';
 import {
@@ -6,7 +8,7 @@ import {
   measurePolyline,
 } from '../../../../core/geo/polyline.ts';
 
-const SAMPLE_SPACING_M = 12;
+const DEFAULT_SPACING_M = 12;
 
 export interface LineSample {
   point: LatLng;
@@ -14,9 +16,9 @@ export interface LineSample {
 }
 
 /** Divides a line into equal parts and returns the middle of each. */
-export function sampleLine(points: LatLng[]): LineSample[] {
+export function sampleLine(points: LatLng[], spacingM = DEFAULT_SPACING_M): LineSample[] {
   const polyline = measurePolyline(points);
-  const count = Math.max(1, Math.ceil(polyline.lengthM / SAMPLE_SPACING_M));
+  const count = Math.max(1, Math.ceil(polyline.lengthM / spacingM));
   const samples: LineSample[] = [];
   for (let index = 0; index < count; index++) {
     const offsetM = ((index + 0.5) / count) * polyline.lengthM;
@@ -29,18 +31,11 @@ export function sampleLine(points: LatLng[]): LineSample[] {
   return samples;
 }
 
-export function computeMean<Item>(
-  items: readonly Item[],
-  getValue: (item: Item) => number,
-): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0) / items.length;
-}
-
 export function computeShare<Item>(
   items: readonly Item[],
   isMatch: (item: Item) => boolean,
 ): number {
-  return computeMean(items, (item) => Number(isMatch(item)));
+  return meanBy(items, (item) => Number(isMatch(item)));
 }
 
 export function isMajority<Item>(

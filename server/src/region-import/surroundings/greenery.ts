@@ -1,16 +1,18 @@
+import { mean } from 'es-toolkit';
 import whichPolygon from 'which-polygon';
 
 import { toPosition, type LatLng } from '../../../../core/geo/lat-lng.ts';
 import { isOnGround, type DraftSegment } from '../network/draft-segment.ts';
 import { getPoints, getPositions, isClosedWay, type OsmExtract } from '../osm/osm-extract.ts';
 import { isOneOf, type OsmTags } from '../osm/osm-tags.ts';
-import { computeMean, isMajority, sampleLine } from '../spatial/line-samples.ts';
+import { computeShare, isMajority, sampleLine, type LineSample } from '../spatial/line-samples.ts';
 import { indexPoints } from '../spatial/point-index.ts';
 
 /** A crown's radius plus the distance between a rider and the street's centre line. */
 const TREE_REACH_M = 8;
 /** The cover assumed where a park's trees are not mapped one by one. */
 const PARK_TREE_COVER = 0.5;
+const AREA_SAMPLE_SPACING_M = 40;
 
 /** Sets each segment's tree cover, and marks the unlit paths of parks and woods. */
 export function applyGreenery(
@@ -24,23 +26,22 @@ export function applyGreenery(
   const isInWood = indexPolygons(woods);
   const isInPark = indexPolygons(listPolygons(extract, isPark));
 
-  function getAreaCover(point: LatLng): number {
+  function isUnderTree({ point }: LineSample): boolean {
+    return findTrees(point, TREE_REACH_M).length > 0;
+  }
+
+  function getAreaCover({ point }: LineSample): number {
     if (isInWood(point)) return 1;
     return isInPark(point) ? PARK_TREE_COVER : 0;
   }
 
   for (const segment of segments.filter(isOnGround)) {
-    const samples = sampleLine(segment.points).map(({ point }) => ({
-      areaCover: getAreaCover(point),
-      hasTree: findTrees(point, TREE_REACH_M).length > 0,
-    }));
-    if (hasTreeCover) {
-      segment.treeCover = computeMean(samples, ({ areaCover, hasTree }) =>
-        hasTree ? 1 : areaCover,
-      );
-    }
+    const areaCovers = sampleLine(segment.points, AREA_SAMPLE_SPACING_M).map(getAreaCover);
+    const treeShare = computeShare(sampleLine(segment.points), isUnderTree);
+    if (hasTreeCover) segment.treeCover = treeShare + (1 - treeShare) * mean(areaCovers);
+
     const isUnlitPath = segment.lighting === 'unlit' && segment.wayKind !== 'street';
-    if (isUnlitPath && isMajority(samples, ({ areaCover }) => areaCover > 0)) {
+    if (isUnlitPath && isMajority(areaCovers, (cover) => cover > 0)) {
       segment.lighting = 'unlit-park';
     }
   }
