@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.calmlane';
 const BRAND_COLOR = '#0B7568';
+const NOTIFICATION_ICON = './assets/notification-icon.png';
+const LOCATION_PERMISSION_TEXT =
+  'Calmlane uses your location to plan routes from where you are, guide you and record your rides.';
 
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
@@ -16,10 +19,27 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    infoPlist: { UIRequiredDeviceCapabilities: ['arm64', 'gps', 'location-services'] },
+    infoPlist: {
+      UIRequiredDeviceCapabilities: ['arm64', 'gps', 'location-services'],
+      // For voice prompts under a locked screen. The plugins add their own modes.
+      UIBackgroundModes: ['audio'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+    },
   },
   android: {
     package: APPLICATION_ID,
+    // A cloud backup would copy the rider's tracks off the phone.
+    allowBackup: false,
+    // Background location jobs are persisted across a reboot, and the weather notice is timed.
+    permissions: [
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -31,7 +51,28 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: BRAND_COLOR },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PERMISSION_TEXT,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: BRAND_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-background-task',
+    'expo-localization',
+    'expo-sharing',
+    '@react-native-community/datetimepicker',
     ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
     '@maplibre/maplibre-react-native',
   ],

@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-import { getAppRuntime } from '../src/runtime/app-runtime.ts';
 import type { AppServices } from '../src/services/app-services.ts';
 import { DevelopmentApp } from './DevelopmentApp.tsx';
+import { startSimulation } from './simulator/simulation.ts';
 
 // Each service set imports libraries that crash on the other's platform.
 const { createServices }: { createServices: () => AppServices } =
@@ -11,7 +11,6 @@ const { createServices }: { createServices: () => AppServices } =
     ? require('./browser/create-services.ts')
     : require('./phone/create-services.ts');
 
-const services = createServices();
-getAppRuntime(services);
+globalThis.simulation = startSimulation(createServices());
 
-registerRootComponent(() => <DevelopmentApp services={services} />);
+registerRootComponent(() => <DevelopmentApp simulation={globalThis.simulation} />);

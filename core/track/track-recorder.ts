@@ -9,7 +9,6 @@ const MAX_SPEED_MPS = 35;
 
 /** Builds a track from fixes, without inaccurate fixes, jumps and standstill jitter. */
 export class TrackRecorder {
-  readonly points: TrackPoint[] = [];
   distanceM = 0;
 
   /** The point from which the next step is measured. */
@@ -20,7 +19,7 @@ export class TrackRecorder {
   addFix({ accuracyM = 0, lat, lng, t }: TrackPoint & { accuracyM?: number }): TrackPoint[] {
     const point = { lat, lng, t };
     const { anchor, lastPlausiblePoint } = this;
-    const hasStarted = this.points.length > 0;
+    const hasStarted = this.distanceM > 0;
     if (accuracyM > MAX_ACCURACY_M || (lastPlausiblePoint && t <= lastPlausiblePoint.t)) return [];
 
     if (!anchor || !lastPlausiblePoint || isJump(lastPlausiblePoint, point)) {
@@ -33,15 +32,13 @@ export class TrackRecorder {
     const stepM = measureDistanceM(anchor, point);
     if (stepM < Math.max(MIN_STEP_M, accuracyM)) return [];
 
-    const newPoints = hasStarted ? [point] : [anchor, point];
-    this.points.push(...newPoints);
     this.distanceM += stepM;
     this.anchor = point;
-    return newPoints;
+    return hasStarted ? [point] : [anchor, point];
   }
 }
 
-export function isJump(from: TrackPoint, to: TrackPoint): boolean {
+function isJump(from: TrackPoint, to: TrackPoint): boolean {
   return measureDistanceM(from, to) > (MAX_SPEED_MPS * (to.t - from.t)) / 1000;
 }
 

@@ -5,9 +5,14 @@ import { i18n } from '../i18n/i18n.ts';
 export function describeStep(step: RouteStep): string {
   const action = describeAction(step);
   if (step.maneuver === 'arrive' || step.maneuver === 'stop') return action;
-  const way = step.streetName ?? i18n.t(`instructions.unnamedWays.${step.wayKind}`);
+  const way = describeWay(step);
   const isSameWay = step.maneuver === 'depart' || step.maneuver === 'u-turn';
   return i18n.t(isSameWay ? 'instructions.onWay' : 'instructions.ontoWay', { action, way });
+}
+
+/** "Mikonkatu" or "the bike path". */
+export function describeWay({ streetName, wayKind }: RouteStep): string {
+  return streetName ?? i18n.t(`instructions.unnamedWays.${wayKind}`);
 }
 
 /** "Turn left". */

@@ -4,8 +4,13 @@ import * as Speech from 'expo-speech';
 import { speakUtterance } from './speak-utterance.ts';
 import type { SpeechService } from './speech-service.ts';
 
+/** Identifies the latest call of `speak`, until it finishes or is stopped. */
+let activeCall: symbol | undefined;
+
 export const deviceSpeech: SpeechService = {
   speak: async (text) => {
+    const call = Symbol();
+    activeCall = call;
     // Without an audio session, iOS mutes speech under the silent switch and the screen lock.
     await setAudioModeAsync({
       playsInSilentMode: true,
@@ -14,11 +19,15 @@ export const deviceSpeech: SpeechService = {
     });
     await setIsAudioActiveAsync(true);
     try {
-      await speakUtterance(text);
+      if (activeCall === call) await speakUtterance(text);
     } finally {
+      if (activeCall === call) activeCall = undefined;
       // Music stays ducked for as long as the session is active.
-      await setIsAudioActiveAsync(false);
+      if (!activeCall) await setIsAudioActiveAsync(false);
     }
   },
-  stop: () => Speech.stop(),
+  stop: () => {
+    activeCall = undefined;
+    return Speech.stop();
+  },
 };

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+
+import { computeBoundingBox } from '../../../core/geo/bounding-box.ts';
+import { measurePolyline, slicePolyline } from '../../../core/geo/polyline.ts';
+import { getBearingAtOffset } from '../../../core/guidance/route-line.ts';
+import type { RiderPose } from '../../../core/guidance/route-progress.ts';
+import type { Route } from '../../../core/routing/route.ts';
+import type { MapCamera } from '../../components/map/map-camera.ts';
+import type { ActiveRide } from '../../store/ride/ride-slice.ts';
+import { useRuntime } from '../common/useRuntime.ts';
+
+/** Each move lasts until the next fix, so the map glides under the rider. */
+const FOLLOW_VIEW = { zoom: 16.8, pitch: 55, durationMs: 1000, easing: 'linear' } as const;
+
+export interface RideCamera {
+  /** Set while the camera does not follow the rider. */
+  detachedCamera?: MapCamera;
+  revision: number;
+  detach: () => void;
+  showOverview: () => void;
+  recenter: () => void;
+}
+
+export function useRideCamera(): RideCamera {
+  const { store } = useRuntime();
+  const [detachedCamera, setDetachedCamera] = useState<MapCamera>();
+  const [revision, setRevision] = useState(0);
+  const getRide = (): Partial<ActiveRide> => store.getState().ride.active ?? {};
+
+  return {
+    detachedCamera,
+    revision,
+    detach: () => setDetachedCamera(detachedCamera ?? createFollowCamera(getRide(), revision)),
+    showOverview: () => {
+      setDetachedCamera(createOverviewCamera(getRide(), revision));
+      setRevision(revision + 1);
+    },
+    recenter: () => {
+      setDetachedCamera(undefined);
+      setRevision(revision + 1);
+    },
+  };
+}
+
+/** Before the first fix, the camera waits at the start of the route. */
+export function createFollowCamera(
+  { pose, plan }: Partial<ActiveRide>,
+  revision: number,
+): MapCamera | undefined {
+  const target = pose ?? (plan && getStartPose(plan.route));
+  return target && { ...FOLLOW_VIEW, center: target.position, heading: target.heading, revision };
+}
+
+function getStartPose({ polyline }: Route): RiderPose {
+  return { position: polyline[0], heading: getBearingAtOffset(measurePolyline(polyline), 0) };
+}
+
+function createOverviewCamera(
+  { pose, plan, progress }: Partial<ActiveRide>,
+  revision: number,
+): MapCamera | undefined {
+  if (!plan || !progress) return undefined;
+  const line = measurePolyline(plan.route.polyline);
+  const points = slicePolyline(line, progress.progressM, line.lengthM);
+  return { bounds: computeBoundingBox(pose ? [pose.position, ...points] : points), revision };
+}

@@ -1,0 +1,31 @@
+import { measurePolyline } from '../../../core/geo/polyline.ts';
+import { useActiveRide } from '../../hooks/ride/useActiveRide.ts';
+import type { MapLine } from '../../services/map/map-adapter.ts';
+import { createConnectorLine, createProgressLines, createTrackLine } from './ride-lines.ts';
+
+/** The route is redrawn in steps of this length. The rider's arrow hides the difference. */
+const PROGRESS_STEP_M = 10;
+
+export function useRideLines(): MapLine[] {
+  const route = useActiveRide(({ plan }) => plan?.route);
+  const progressM = useActiveRide(
+    ({ progress }) => Math.round((progress?.progressM ?? 0) / PROGRESS_STEP_M) * PROGRESS_STEP_M,
+  );
+  const track = useActiveRide((ride) => (ride.plan ? undefined : ride.track));
+  const rideAwayFromRoute = useActiveRide((ride) =>
+    ride.progress?.status === 'approaching' || ride.progress?.status === 'off-route'
+      ? ride
+      : undefined,
+  );
+  if (!route) return [createTrackLine(track ?? [])];
+
+  const lines = createProgressLines(
+    measurePolyline(route.polyline),
+    route.stretches,
+    progressM ?? 0,
+  );
+  const { pose, progress } = rideAwayFromRoute ?? {};
+  return pose && progress
+    ? [...lines, createConnectorLine(pose.position, progress.routePoint)]
+    : lines;
+}
