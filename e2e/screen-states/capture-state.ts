@@ -20,6 +20,9 @@ export async function captureState(page: Page, name: string): Promise<void> {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: `screenshots/${name}.${viewport.width}.${colorScheme}.png` });
+    await page.screenshot({
+      path: `screenshots/${name}.${viewport.width}.${colorScheme}.png`,
+      style: '[aria-label="Development menu"] { display: none }',
+    });
   }
 }

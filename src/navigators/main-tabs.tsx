@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { RideRestorer } from '../components/ride/RideRestorer.tsx';
 import { CommunityScreen } from '../screens/community/CommunityScreen.tsx';
 import { MapScreen } from '../screens/map/MapScreen.tsx';
 import { ProfileScreen } from '../screens/profile/ProfileScreen.tsx';
@@ -7,6 +8,12 @@ import { TripsScreen } from '../screens/trips/TripsScreen.tsx';
 import { TabBar } from './TabBar.tsx';
 
 export const mainTabs = createBottomTabNavigator({
+  layout: ({ children }) => (
+    <>
+      {children}
+      <RideRestorer />
+    </>
+  ),
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {

@@ -1,19 +1,12 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { logError } from '../utils/log-error.ts';
-import { usePalette, useScheme } from './usePalette.ts';
+import { useScheme } from './usePalette.ts';
 
-/** Matches the status bar, Android's navigation bar and the window to the current scheme. */
+/** Matches the status bar and Android's navigation bar to the scheme. The last mounted one wins. */
 export function SystemBars(): ReactElement {
-  const { background } = usePalette();
   const contentStyle = useScheme() === 'dark' ? 'light' : 'dark';
-
-  useEffect(() => {
-    setBackgroundColorAsync(background).catch(logError);
-  }, [background]);
 
   return (
     <>
