@@ -11,6 +11,8 @@ const city = indexPlaces(
   createStreet('Strada Ștefan cel Mare'),
   createStreet('Straße des 17. Juni', 0, ['135']),
   createStreet('Alexanderplatz'),
+  createStreet('Rosenweg'),
+  createVenue('Lidl'),
   createStreet('Chepstow Road'),
   createStreet('Тверская улица'),
   createVenue('Sacré-Cœur'),
@@ -41,13 +43,10 @@ describe('searchPlaces by name', () => {
     expect(search(query)[0].name).toBe(expectedName);
   });
 
-  it('gives the same top result whichever letter is missing', () => {
-    const word = 'königstraße';
+  it.each(['Königstraße', 'Rosenweg', 'Lidl'])('finds %s whichever letter is missing', (word) => {
     const queries = [...word].map((_, index) => word.slice(0, index) + word.slice(index + 1));
 
-    expect(new Set(queries.map((query) => search(query)[0]?.name))).toEqual(
-      new Set(['Königstraße']),
-    );
+    expect(new Set(queries.map((query) => search(query)[0]?.name))).toEqual(new Set([word]));
   });
 
   it.each(['alexnaderplatz', 'alexamderplatz', 'allexanderplatz'])('corrects %j', (query) => {

@@ -61,15 +61,21 @@ function searchIndex(
     }));
   }
   return matchTerms(index, terms, { ...options, kind: 'street' })
+    .filter(
+      ({ placeIndex }) => !tokenizeText(getPlace(index, placeIndex).name).includes(houseNumber),
+    )
     .map(({ placeIndex, score }) => {
       const place = findAddress(index, placeIndex, houseNumber);
       return { place, score: place.isApproximate ? score : score + MAPPED_NUMBER_BONUS };
-    })
-    .filter(
-      ({ place }) => !(place.isApproximate && tokenizeText(place.name).includes(houseNumber)),
-    );
+    });
 }
 
+/** Only venues, such as the branches of a shop, share a name within one district. */
 function isSamePlace(a: Place, b: Place): boolean {
-  return a.name === b.name && a.kind === b.kind && measureDistanceM(a, b) < DUPLICATE_DISTANCE_M;
+  if (a.name !== b.name) return false;
+  const hasSameDescription =
+    a.kind === b.kind && a.context !== undefined && a.context === b.context;
+  return (
+    (hasSameDescription && a.kind !== 'venue') || measureDistanceM(a, b) < DUPLICATE_DISTANCE_M
+  );
 }

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit';
+
 /** The tokens from `start` up to `end` begin with `prefix`. */
 export interface TokenRange {
   prefix: string;
@@ -5,60 +7,84 @@ export interface TokenRange {
   end: number;
 }
 
-const LAST_CHARACTER = '\uffff';
-const MIN_TYPO_TERM_LENGTH = 4;
+/** A shorter correction would match too many words. */
+const MIN_CORRECTION_LENGTH = 4;
 
 /** Returns the non-empty ranges of the sorted `tokens` that `term` is a prefix of. */
 export function findTokenRanges(tokens: string[], term: string, allowsTypo: boolean): TokenRange[] {
-  const canHaveTypo = allowsTypo && term.length >= MIN_TYPO_TERM_LENGTH && !/\d/.test(term);
-  const prefixes = new Set(canHaveTypo ? [term, ...listCorrections(tokens, term)] : [term]);
-  return [...prefixes]
-    .map((prefix) => findPrefixRange(tokens, prefix))
-    .filter(({ start, end }) => start < end);
+  const allTokens = { prefix: '', start: 0, end: tokens.length };
+  const corrections =
+    allowsTypo && !/\d/.test(term) ? listCorrections(tokens, allTokens, term) : [];
+  const ranges = [
+    narrowRange(tokens, allTokens, term),
+    ...corrections.filter(({ prefix }) => prefix.length >= MIN_CORRECTION_LENGTH),
+  ];
+  return uniqBy(
+    ranges.filter(({ start, end }) => start < end),
+    ({ prefix }) => prefix,
+  );
 }
 
-/** Returns the texts one edit from `term`: a missing, wrong, extra or swapped letter. */
-function listCorrections(tokens: string[], term: string): string[] {
-  const corrections: string[] = [];
-  for (let position = 0; position < term.length; position++) {
-    const head = term.slice(0, position);
+/** Returns the ranges one edit from `term`: a missing, wrong, extra or swapped letter. */
+function listCorrections(tokens: string[], allTokens: TokenRange, term: string): TokenRange[] {
+  const corrections: TokenRange[] = [];
+  let head = allTokens;
+  for (let position = 0; position < term.length && head.start < head.end; position++) {
+    const letter = term[position];
     const tail = term.slice(position + 1);
-    const letters = listNextLetters(tokens, head);
-    corrections.push(head + tail, head + tail.slice(0, 1) + term[position] + tail.slice(1));
-    for (const letter of letters) {
-      corrections.push(head + letter + term[position] + tail, head + letter + tail);
+    const swappedRest = tail.slice(0, 1) + letter + tail.slice(1);
+    corrections.push(narrowRange(tokens, head, tail), narrowRange(tokens, head, swappedRest));
+
+    const rests = [letter + tail, tail];
+    // Without its s, "rosen" is "roen", which `tokenizeText` shortens to "ron".
+    if (/[aou]$/.test(head.prefix)) rests.push(`e${letter}${tail}`);
+    for (const branch of listBranches(tokens, head)) {
+      for (const rest of rests) corrections.push(narrowRange(tokens, branch, rest));
     }
-    if (letters.length === 0) break;
+    head = narrowRange(tokens, head, letter);
   }
   return corrections;
 }
 
-/** Returns the distinct letters that follow `prefix` in `tokens`, so no alphabet is assumed. */
-function listNextLetters(tokens: string[], prefix: string): string[] {
-  const { start, end } = findPrefixRange(tokens, prefix);
-  const letters: string[] = [];
-  let tokenIndex = tokens[start] === prefix ? start + 1 : start;
-  while (tokenIndex < end) {
-    const letter = tokens[tokenIndex][prefix.length];
-    letters.push(letter);
-    tokenIndex = findLowerBound(tokens, prefix + letter + LAST_CHARACTER, tokenIndex + 1);
+/** Splits `range` by the letter that follows its prefix, so no alphabet is assumed. */
+function listBranches(tokens: string[], { prefix, start, end }: TokenRange): TokenRange[] {
+  const branches: TokenRange[] = [];
+  let branchStart = tokens[start] === prefix ? start + 1 : start;
+  while (branchStart < end) {
+    const letter = tokens[branchStart][prefix.length];
+    const branch = narrowRange(tokens, { prefix, start: branchStart, end }, letter);
+    branches.push(branch);
+    branchStart = branch.end;
   }
-  return letters;
+  return branches;
 }
 
-function findPrefixRange(tokens: string[], prefix: string): TokenRange {
-  const start = findLowerBound(tokens, prefix, 0);
-  return { prefix, start, end: findLowerBound(tokens, prefix + LAST_CHARACTER, start) };
+/** Returns the part of `range` whose tokens continue with `letters`. */
+function narrowRange(tokens: string[], range: TokenRange, letters: string): TokenRange {
+  let { start, end } = range;
+  for (let index = 0; index < letters.length && start < end; index++) {
+    const position = range.prefix.length + index;
+    const charCode = letters.charCodeAt(index);
+    start = findLowerBound(tokens, start, end, position, charCode);
+    end = findLowerBound(tokens, start, end, position, charCode + 1);
+  }
+  return { prefix: range.prefix + letters, start, end };
 }
 
-/** Returns the first index from `start` whose token is not less than `target`. */
-function findLowerBound(tokens: string[], target: string, start: number): number {
+/** Returns the first index from `start` whose token has at least `charCode` at `position`. */
+function findLowerBound(
+  tokens: string[],
+  start: number,
+  end: number,
+  position: number,
+  charCode: number,
+): number {
   let low = start;
-  let high = tokens.length;
+  let high = end;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (tokens[middle] < target) low = middle + 1;
-    else high = middle;
+    if (tokens[middle].charCodeAt(position) >= charCode) high = middle;
+    else low = middle + 1;
   }
   return low;
 }
