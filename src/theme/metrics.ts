@@ -4,8 +4,11 @@ export const radii = { small: 10, control: 14, card: 18, panel: 28, full: 999 } 
 
 export const sizes = { touchTarget: 44, control: 54, ridingTarget: 56, tabBar: 62 } as const;
 
+/** A shadow alone does not separate a surface from a dark map. */
+const OUTLINE = '0 0 0 1px rgba(165, 179, 176, 0.2)';
+
 /** Values for the `boxShadow` style. */
 export const shadows = {
-  low: '0 1px 4px rgba(10, 16, 15, 0.2)',
-  floating: '0 2px 12px rgba(10, 16, 15, 0.16)',
+  low: `${OUTLINE}, 0 1px 4px rgba(10, 16, 15, 0.2)`,
+  floating: `${OUTLINE}, 0 2px 12px rgba(10, 16, 15, 0.16)`,
 } as const;
