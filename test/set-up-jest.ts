@@ -22,3 +22,11 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 
 beforeEach(() => AsyncStorage.clear());
+
+// The tab view sets its own state from a timer, which no test can wrap in `act`.
+const logConsoleError = console.error;
+console.error = (...values: unknown[]) => {
+  const isTabTimerWarning =
+    String(values[0]).includes('not wrapped in act') && values[1] === 'BottomTabView';
+  if (!isTabTimerWarning) logConsoleError(...values);
+};

@@ -28,12 +28,14 @@ export function SheetHost({ children }: Props): ReactElement {
 
   return (
     <SheetContext value={setSheets}>
-      <View aria-hidden={entries.length > 0} collapsable={false} style={styles.content}>
-        {children}
+      <View style={styles.content}>
+        <View aria-hidden={entries.length > 0} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+        {entries.map(([id, sheet]) => (
+          <Fragment key={id}>{sheet}</Fragment>
+        ))}
       </View>
-      {entries.map(([id, sheet]) => (
-        <Fragment key={id}>{sheet}</Fragment>
-      ))}
     </SheetContext>
   );
 }
