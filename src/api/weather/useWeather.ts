@@ -4,7 +4,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime.ts';
 import { useRuntime } from '../../hooks/common/useRuntime.ts';
-import { createWeatherQuery, WEATHER_REFRESH_INTERVAL_MS, type Weather } from './weather-query.ts';
+import {
+  createWeatherQuery,
+  findCachedWeather,
+  WEATHER_REFRESH_INTERVAL_MS,
+  type Weather,
+} from './weather-query.ts';
 
 /** Longer than the server's cache and the refresh interval together. */
 const MAX_FRESH_AGE_MS = 30 * millisecondsInMinute;
@@ -18,7 +23,7 @@ export interface WeatherState {
 }
 
 export function useWeather(position: LatLng | undefined): WeatherState {
-  const { api } = useRuntime();
+  const { api, queryClient } = useRuntime();
   const currentTime = useCurrentTime();
   const { data, isPending, isError, refetch } = useQuery<Weather>({
     ...(position
@@ -30,7 +35,7 @@ export function useWeather(position: LatLng | undefined): WeatherState {
 
   const isOld = data !== undefined && currentTime - Date.parse(data.fetchedAt) > MAX_FRESH_AGE_MS;
   return {
-    weather: data,
+    weather: isError && position ? findCachedWeather(queryClient, position) : data,
     isLoading: isPending,
     isStale: isError || isOld,
     refresh: () => void refetch(),

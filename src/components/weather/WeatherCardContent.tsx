@@ -25,7 +25,7 @@ export function WeatherCardContent({
 }: Props): ReactElement {
   return (
     <>
-      <View style={isWide ? styles.row : styles.stack}>
+      <View style={isWide ? styles.wideRow : styles.stack}>
         <WeatherIcon snapshot={snapshot} size={isWide ? 26 : 20} />
         <AppText variant={isWide ? 'title' : 'heading'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {temperature}
@@ -60,6 +60,7 @@ export function WeatherCardContent({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  wideRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stack: { alignItems: 'center' },
   text: { flex: 1 },
   dot: { width: 8, height: 8, borderRadius: radii.full },

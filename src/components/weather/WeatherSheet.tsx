@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { WeatherState } from '../../api/weather/useWeather.ts';
 import type { Weather } from '../../api/weather/weather-query.ts';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime.ts';
-import { radii } from '../../theme/metrics.ts';
+import { radii, sizes, spacing } from '../../theme/metrics.ts';
 import { describeRidingRisk } from '../../utils/weather/describe-weather.ts';
 import { listKnownHours } from '../../utils/weather/forecast.ts';
 import { Notice } from '../feedback/Notice.tsx';
 import { Skeleton, SkeletonBlock } from '../feedback/Skeleton.tsx';
 import { StaleNotice } from '../feedback/StaleNotice.tsx';
 import { StatusPanel } from '../feedback/StatusPanel.tsx';
+import { openCreditLink } from '../settings/open-credit-link.ts';
 import { AppText } from '../ui/AppText.tsx';
 import { Sheet } from '../ui/Sheet.tsx';
+import { Touchable } from '../ui/Touchable.tsx';
 import { AirQualityCard } from './AirQualityCard.tsx';
 import { CurrentConditions } from './CurrentConditions.tsx';
 import { HourlyForecast } from './HourlyForecast.tsx';
@@ -65,9 +68,20 @@ function Forecast({ weather }: { weather: Weather }): ReactElement {
       {ridingRisk !== undefined && <Notice icon="warning" tone="warning" message={ridingRisk} />}
       {hours.length > 1 && <HourlyForecast hours={hours} />}
       <AirQualityCard snapshot={hours[0]} />
-      <AppText variant="caption" color="textSecondary" isCentered>
-        {t('weather.credit')}
-      </AppText>
+      <Touchable role="link" onPress={() => openCreditLink('weather')} style={styles.credit}>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('weather.credit')}
+        </AppText>
+      </Touchable>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  credit: {
+    minHeight: sizes.touchTarget,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    marginVertical: -spacing.md,
+  },
+});

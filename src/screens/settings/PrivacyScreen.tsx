@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
-import { showErrorToast } from '../../components/feedback/show-toast.ts';
+import { openCreditLink } from '../../components/settings/open-credit-link.ts';
 import { Icon } from '../../components/ui/Icon.tsx';
 import { ListRow } from '../../components/ui/ListRow.tsx';
 import { ListSection } from '../../components/ui/ListSection.tsx';
@@ -18,10 +17,9 @@ const TOPICS = [
   { key: 'deletion', icon: 'trash-outline' },
 ] as const;
 
-/** The licences ask for these links. The app itself requests neither address. */
 const CREDITS = [
-  { key: 'map', icon: 'map-outline', url: 'https://www.openstreetmap.org/copyright' },
-  { key: 'weather', icon: 'partly-sunny-outline', url: 'https://open-meteo.com/' },
+  { key: 'map', icon: 'map-outline' },
+  { key: 'weather', icon: 'partly-sunny-outline' },
 ] as const;
 
 export function PrivacyScreen(): ReactElement {
@@ -44,14 +42,14 @@ export function PrivacyScreen(): ReactElement {
         title={t('settings.privacy.creditsTitle')}
         footer={t('settings.privacy.otherCredits')}
       >
-        {CREDITS.map(({ key, icon, url }) => (
+        {CREDITS.map(({ key, icon }) => (
           <ListRow
             key={key}
             icon={icon}
             title={t(`settings.privacy.credits.${key}.title`)}
             subtitle={t(`settings.privacy.credits.${key}.detail`)}
             accessory={<Icon name="open-outline" color={palette.textSecondary} size={18} />}
-            onPress={() => void Linking.openURL(url).catch(showErrorToast)}
+            onPress={() => openCreditLink(key)}
           />
         ))}
       </ListSection>

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeNotifier } from '../../../dev/notifications/fake-notifier.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { renderScreen } from '../../../test/render-screen.tsx';
 import { createInMemoryServer } from '../../../test/server/in-memory-server.ts';
@@ -15,6 +14,12 @@ function createLockedServer() {
   const server = createInMemoryServer();
   server.entitlements.freeUntil = '2020-01-01';
   return server;
+}
+
+function renderWithoutPermission(settings = {}) {
+  const refuse = async () => false;
+  const notifier = { registerDevice: refuse, hasPermission: refuse, cancel: jest.fn() };
+  return renderSettings({ settings, services: { notifier } });
 }
 
 const setSwitch = (label: string, value: boolean) =>
@@ -90,8 +95,7 @@ describe('the daily weather setting', () => {
   });
 
   it('stays off without permission, and explains why', async () => {
-    const services = { notifier: new FakeNotifier('denied') };
-    const { getSettings } = await renderSettings({ services });
+    const { getSettings } = await renderWithoutPermission();
 
     setSwitch('Daily weather', true);
 
@@ -100,9 +104,7 @@ describe('the daily weather setting', () => {
   });
 
   it('opens the system settings from the explanation', async () => {
-    const { services } = await renderSettings({
-      services: { notifier: new FakeNotifier('denied') },
-    });
+    const { services } = await renderWithoutPermission();
     setSwitch('Daily weather', true);
 
     fireEvent.press(await screen.findByText('Open settings'));
@@ -111,10 +113,7 @@ describe('the daily weather setting', () => {
   });
 
   it('warns when the permission was withdrawn later', async () => {
-    await renderSettings({
-      settings: { weatherNotifyTime: '07:30' },
-      services: { notifier: new FakeNotifier('denied') },
-    });
+    await renderWithoutPermission({ weatherNotifyTime: '07:30' });
     expect(await screen.findByText(/blocking Calmlane’s notifications/)).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import { getWeatherCell } from '../../../core/weather/weather-cell.ts';
-import { createWeatherQuery, type Weather } from '../../api/weather/weather-query.ts';
+import { createWeatherQuery, findCachedWeather } from '../../api/weather/weather-query.ts';
 import { showErrorToast } from '../../components/feedback/show-toast.ts';
 import type { RuntimeBase, RuntimeProcess } from '../../runtime/runtime-base.ts';
 import { createStoredValue } from '../../store/stored-value.ts';
@@ -79,12 +79,11 @@ export class WeatherReminder implements RuntimeProcess {
   }
 
   private async scheduleNotifications(): Promise<void> {
-    const { api, queryClient, services, store } = this.dependencies;
+    const { queryClient, services, store } = this.dependencies;
     const { weatherNotifyTime: timeOfDay, units } = store.getState().settings;
     if (timeOfDay === null || !(await services.notifier.hasPermission())) return;
 
-    const weather =
-      this.cell && queryClient.getQueryData<Weather>(createWeatherQuery(api, this.cell).queryKey);
+    const weather = this.cell && findCachedWeather(queryClient, this.cell);
     const notifications = planNotifications({ timeOfDay, currentTime: new Date(), units, weather });
     for (const { time, content } of notifications) await services.notifier.schedule(time, content);
   }

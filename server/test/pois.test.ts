@@ -2,11 +2,11 @@ import { addMinutes } from 'date-fns';
 import { uniq } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { containsPoint, type BoundingBox } from '../../../core/geo/bounding-box.ts';
-import { createGbfsFiles, readSampleStations } from '../../dev/feeds/synthetic-rentals.ts';
-import { setUpTestFeed } from '../../test/test-feed.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
-import type { PoiDto } from './dto/poi.dto.ts';
+import { containsPoint, type BoundingBox } from '../../core/geo/bounding-box.ts';
+import { createGbfsFiles, readSampleStations } from '../dev/feeds/synthetic-rentals.ts';
+import { setUpTestFeed } from './test-feed.ts';
+import { setUpTestServer } from './test-server.ts';
+import type { PoiDto } from '../src/pois/dto/poi.dto.ts';
 
 const WORLD = '-180,-90,180,90';
 
