@@ -7,9 +7,11 @@ import { sampleLine } from '../spatial/line-samples.ts';
 import { indexPoints } from '../spatial/point-index.ts';
 import { raiseRisk } from './way-risk.ts';
 
-const CRASH_RADIUS_M = 30;
-/** The share of the gap to risk 1 that each crash closes. */
-const GAP_SHARE_PER_CRASH = 0.3;
+const CRASH_RADIUS_M = 40;
+/** Popular cycle routes collect more crashes, so crashes alone never make a calm street busy. */
+const MAX_INCREASE = 0.4;
+/** Each crash adds this share of the increase that is still possible. */
+const SHARE_PER_CRASH = 0.5;
 
 /** Raises the risk around crash sites. A segment takes the mean over its length. */
 export function addCrashRisk(segments: NetworkSegment[], crashSites: LatLng[]): void {
@@ -19,15 +21,12 @@ export function addCrashRisk(segments: NetworkSegment[], crashSites: LatLng[]): 
     const crashesBySample = sampleLine(segment.points).map(({ point }) =>
       findCrashes(point, CRASH_RADIUS_M),
     );
-    const gapShare = meanBy(
-      crashesBySample,
-      (crashes) => 1 - (1 - GAP_SHARE_PER_CRASH) ** crashes.length,
-    );
-    if (gapShare === 0) continue;
+    const share = meanBy(crashesBySample, (crashes) => 1 - (1 - SHARE_PER_CRASH) ** crashes.length);
+    if (share === 0) continue;
 
     const value = new Set(crashesBySample.flat()).size;
     for (const attributes of listRiddenAttributes(segment)) {
-      const increase = (1 - attributes.risk) * gapShare;
+      const increase = Math.min(MAX_INCREASE, 1 - attributes.risk) * share;
       raiseRisk(attributes, increase, { code: 'crash-site', value, isAssumed: false });
     }
   }

@@ -127,8 +127,12 @@ describe('crash records', () => {
     return buildFirstSegment({ ways, crashSites: parsePoints(crashPositions) }).forward;
   }
 
-  it('each close a share of the gap to risk 1', () => {
-    expect(assessStreet('0,0 20,0', '10,0 10,5')?.risk).toBeCloseTo(1 - 0.85 * 0.7 ** 2);
+  it('each add half as much risk as the one before', () => {
+    expect(assessStreet('0,0 20,0', '10,0 10,5')?.risk).toBeCloseTo(0.15 + 0.2 + 0.1);
+  });
+
+  it('never make a calm street a busy road', () => {
+    expect(assessStreet('0,0 20,0', Array(30).fill('10,0').join(' '))?.risk).toBeLessThan(0.6);
   });
 
   it('are counted in the reason', () => {
