@@ -1,4 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** Longer than the browser map's long-press delay. */
+const LONG_PRESS_DURATION_MS = 1000;
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
 
 /** Types `query` into the open place search and picks the best match. */
 export async function pickPlace(page: Page, query: string): Promise<void> {
@@ -8,7 +15,17 @@ export async function pickPlace(page: Page, query: string): Promise<void> {
 
 /** Searches from the Map and waits until the Route Planner offers Start. */
 export async function planRouteTo(page: Page, query: string): Promise<void> {
-  await page.getByRole('button', { name: 'Where to?' }).click();
+  await getButton(page, 'Where to?').click();
   await pickPlace(page, query);
-  await expect(page.getByRole('button', { name: 'Start', exact: true })).toBeEnabled();
+  await expect(getButton(page, 'Start')).toBeEnabled();
+}
+
+export async function addStop(page: Page, query: string): Promise<void> {
+  await getButton(page, 'Route options').click();
+  await getButton(page, 'Add a stop').click();
+  await pickPlace(page, query);
+}
+
+export async function longPressMap(page: Page, position: { x: number; y: number }): Promise<void> {
+  await page.getByTestId('map').last().click({ position, delay: LONG_PRESS_DURATION_MS });
 }

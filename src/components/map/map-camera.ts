@@ -6,7 +6,7 @@ const WORLD_SIZE = 512;
 const DEFAULT_DURATION_MS = 500;
 const MAX_FIT_ZOOM = 16.5;
 /** Leaves room for the markers at the edge of fitted bounds. */
-const FIT_MARGIN = 36;
+const FIT_MARGIN = 30;
 const MIN_FIT_SIZE = 60;
 
 interface CameraOptions {

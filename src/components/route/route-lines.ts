@@ -4,7 +4,7 @@ import { LINE_CASING_WIDTH, type MapLine } from '../../services/map/map-adapter.
 import { MAP_PALETTES } from '../../theme/map-palettes.ts';
 import { RISK_COLORS, type ColorScheme } from '../../theme/palettes.ts';
 
-export const ROUTE_LINE_WIDTH = 5;
+export const ROUTE_LINE_WIDTH = 6;
 
 /** Returns a casing, and over it a line per stretch in its risk colour. Pushed parts are dotted. */
 export function createRouteLines(

@@ -13,9 +13,12 @@ import { usePlaces } from '../places/usePlaces.ts';
 const STREET_ZOOM = 15;
 const WORLD_CAMERA: MapCamera = { center: { lat: 50, lng: 10 }, zoom: 2 };
 
+/** `zoom` defaults to street level. */
+export type MoveCamera = (target: { center: LatLng; zoom?: number }) => void;
+
 interface MapCameraState {
   camera: MapCamera;
-  moveCamera: (target: { center: LatLng; zoom?: number }) => void;
+  moveCamera: MoveCamera;
   /** Keeps a later position from moving the map, after the rider has panned it. */
   holdCamera: () => void;
   locateRider: () => void;
@@ -39,7 +42,7 @@ export function useMapCamera(): MapCameraState {
   };
   const camera = chosenCamera ?? defaultCamera;
 
-  const moveCamera: MapCameraState['moveCamera'] = ({ center, zoom = STREET_ZOOM }) =>
+  const moveCamera: MoveCamera = ({ center, zoom = STREET_ZOOM }) =>
     setChosenCamera((previous) => ({
       center: toLatLng(center),
       zoom,

@@ -3,8 +3,10 @@ import { useState } from 'react';
 
 import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import type { Pin } from '../../api/places/usePinPlace.ts';
+import type { MapViewport } from '../../services/map/map-adapter.ts';
 import type { NamedPlace } from '../../store/places/places.ts';
 import { useLocationPermission } from '../location/useLocationPermission.ts';
+import type { MoveCamera } from './useMapCamera.ts';
 
 interface MapPlaces {
   isSearching: boolean;
@@ -18,11 +20,19 @@ interface MapPlaces {
 }
 
 /** The two ways from the Map to a destination: the search and a dropped pin. */
-export function useMapPlaces(moveCamera: (target: { center: LatLng }) => void): MapPlaces {
+export function useMapPlaces(viewport: MapViewport | undefined, moveCamera: MoveCamera): MapPlaces {
   const navigation = useNavigation();
   const { canLocate } = useLocationPermission();
   const [isSearching, setIsSearching] = useState(false);
   const [pin, setPin] = useState<Pin>();
+
+  function dropPin(position: LatLng): void {
+    setPin(position);
+    // The pin's card would cover a pin in the lower half of the map.
+    if (viewport && position.lat < viewport.center.lat) {
+      moveCamera({ center: position, zoom: viewport.zoom });
+    }
+  }
 
   function planRouteTo(destination: NamedPlace): void {
     setPin(undefined);
@@ -45,7 +55,7 @@ export function useMapPlaces(moveCamera: (target: { center: LatLng }) => void): 
     closeSearch: () => setIsSearching(false),
     selectResult,
     pin,
-    dropPin: setPin,
+    dropPin,
     removePin: () => setPin(undefined),
     planRouteTo,
   };

@@ -90,7 +90,7 @@ export function resolveEndpoints(
   };
 }
 
-/** Returns undefined until both endpoints are known. Place names never leave the phone. */
+/** Returns undefined until both endpoints are known. The query holds no place names. */
 export function createRouteQuery(
   draft: RouteDraft,
   { origin, destination }: ResolvedEndpoints,

@@ -9,7 +9,7 @@ export const SHEET_HANDLE_HEIGHT = 18;
 
 /** Some map stays above the expanded sheet, to show the stretch or the point that is touched. */
 const EXPANDED_HEIGHT_FRACTION = 0.74;
-const MAX_COLLAPSED_HEIGHT_FRACTION = 0.55;
+const MAX_COLLAPSED_HEIGHT_FRACTION = 0.66;
 
 /** Estimates that hold until the first layout. */
 const INITIAL_HEIGHTS = { endpoints: 96, overview: 224 };

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { containsPoint } from '../../../core/geo/bounding-box.ts';
-import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import { useRegions } from '../../api/regions/useRegions.ts';
 import { AppText } from '../../components/ui/AppText.tsx';
 import { Card } from '../../components/ui/Card.tsx';
 import { Chip } from '../../components/ui/Chip.tsx';
+import type { MoveCamera } from '../../hooks/map/useMapCamera.ts';
 import type { MapViewport } from '../../services/map/map-adapter.ts';
 import { shadows, spacing } from '../../theme/metrics.ts';
 
@@ -15,7 +15,7 @@ const CITY_ZOOM = 14;
 
 interface Props {
   viewport: MapViewport;
-  onMoveCamera: (target: { center: LatLng; zoom: number }) => void;
+  onMoveCamera: MoveCamera;
 }
 
 /** Offers the covered cities while the map shows none of them. */

@@ -20,7 +20,7 @@ export function MapButtons({ bottom, onLocate }: Props): ReactElement {
     <View style={[styles.buttons, { bottom: bottom + spacing.xl }]}>
       <IconButton
         variant="floating"
-        icon="material:record-rec"
+        icon="material:record-circle-outline"
         color="danger"
         label={t('map.recordRide')}
         onPress={startRide}

@@ -128,6 +128,9 @@ describe('a dropped pin', () => {
 
     await pressButton('Close');
 
-    expect(await screen.findByText('Discard this name?')).toBeOnTheScreen();
+    // The test renderer puts the dialog beside the modal sheet, where it counts as hidden.
+    expect(
+      screen.getByText('Discard this name?', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 });

@@ -35,7 +35,7 @@ export function MapScreen(): ReactElement {
   const [viewport, setViewport] = useState<MapViewport>();
   const [footerHeight, setFooterHeight] = useState(sizes.control + spacing.md);
   const { camera, moveCamera, holdCamera, locateRider } = useMapCamera();
-  const places = useMapPlaces(moveCamera);
+  const places = useMapPlaces(viewport, moveCamera);
   const poiLayer = usePoiLayer(viewport, moveCamera);
   const hazardLayer = useHazardLayer(viewport, moveCamera);
   const hazardReport = useHazardReport();

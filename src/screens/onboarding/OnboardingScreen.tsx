@@ -87,5 +87,5 @@ const useStyles = defineStyles((palette) => ({
     paddingHorizontal: spacing.lg,
   },
   text: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-  actions: { gap: spacing.sm, padding: spacing.lg },
+  actions: { gap: spacing.md, padding: spacing.lg },
 }));

@@ -14,10 +14,17 @@ import { sizes, spacing } from '../../theme/metrics.ts';
 interface Props {
   planner: Planner;
   problem?: PlanProblem;
+  /** Separates the footer from details that scroll behind it. */
+  hasDivider: boolean;
   onShowOptions: () => void;
 }
 
-export function PlannerFooter({ planner, problem, onShowOptions }: Props): ReactElement {
+export function PlannerFooter({
+  planner,
+  problem,
+  hasDivider,
+  onShowOptions,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
@@ -27,7 +34,7 @@ export function PlannerFooter({ planner, problem, onShowOptions }: Props): React
   const ridePlan = selected && destination && { ...selected, destinationName: destination.name };
 
   return (
-    <View style={[styles.footer, { paddingBottom }]}>
+    <View style={[styles.footer, hasDivider && styles.divider, { paddingBottom }]}>
       <IconButton
         variant="inset"
         size={sizes.control}
@@ -57,8 +64,11 @@ const useStyles = defineStyles((palette) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.surface,
     backgroundColor: palette.surface,
   },
+  divider: { borderTopColor: palette.border },
   action: { flex: 1 },
 }));

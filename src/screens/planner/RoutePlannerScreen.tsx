@@ -72,6 +72,7 @@ export function RoutePlannerScreen({ route: { params } }: Props): ReactElement {
       <PlannerFooter
         planner={planner}
         problem={problem}
+        hasDivider={layout.isExpanded}
         onShowOptions={() => showOverlay({ kind: 'options' })}
       />
       {overlay && (

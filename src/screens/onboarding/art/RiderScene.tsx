@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { MAP_PALETTES } from '../../../theme/map-palettes.ts';
 import { PALETTES, RISK_COLORS } from '../../../theme/palettes.ts';
-import { usePalette } from '../../../theme/usePalette.ts';
+import { usePalette, useScheme } from '../../../theme/usePalette.ts';
 
 const [TEAL, GREEN, YELLOW, ORANGE] = RISK_COLORS;
 const SKIN_COLOR = PALETTES.dark.accent;
@@ -14,13 +15,14 @@ const WINDOWS_PATH =
 
 /** A rider on a cycle lane, in front of trees and a skyline. */
 export function RiderScene(): ReactElement {
-  const { primary, primaryTint, surface, text } = usePalette();
+  const { primary, primaryTint, text } = usePalette();
+  const cloudColor = MAP_PALETTES[useScheme()].majorStreet;
 
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
       <Rect width={360} height={360} fill={primaryTint} />
       <Circle cx={278} cy={76} r={24} fill={YELLOW} />
-      <Path d="M58 72h56M80 58h22M232 94h44" stroke={surface} strokeWidth={16} />
+      <Path d="M58 72h56M80 58h22M232 94h44" stroke={cloudColor} strokeWidth={16} />
       <Path d={SKYLINE_PATH} fill={primary} opacity={0.14} />
       <Path d={WINDOWS_PATH} stroke={primaryTint} strokeWidth={7} strokeDasharray={[4, 14]} />
       <Tree x={52} radius={34} color={GREEN} />

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
+    paddingTop: 6,
   },
   bar: { flex: 1, flexDirection: 'row', gap: spacing.xxs, marginRight: spacing.md },
   band: { minWidth: 6, height: 10, borderRadius: spacing.xs },

@@ -67,7 +67,11 @@ export function RouteSummary({ planner: { draft, plans }, route }: Props): React
       {!fastRoute && plans.isPending ? (
         <SkeletonBlock height={COMPARISON_HEIGHT} borderRadius={radii.control} />
       ) : (
-        <Notice icon={MODE_ICONS[route.mode]} {...compareRoutes(route, fastRoute, units)} />
+        <Notice
+          icon={MODE_ICONS[route.mode]}
+          {...compareRoutes(route, fastRoute, units)}
+          style={styles.comparison}
+        />
       )}
     </View>
   );
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
   outdated: { opacity: 0.5 },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   figures: { flex: 1 },
+  comparison: { paddingRight: spacing.xs },
   conditions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
