@@ -1,4 +1,5 @@
 import { createApiClient } from '../api/api-client.ts';
+import { registerCommentWrites } from '../api/community/comment-write.ts';
 import { createQueryClient } from '../api/query-client.ts';
 import { QueryPersister } from '../api/query-persister.ts';
 import { WriteQueue } from '../api/write-queue/write-queue.ts';
@@ -59,11 +60,12 @@ function startAppRuntime(services: AppServices): AppRuntime {
   const hazards = new HazardFeed({ ...base, session, writeQueue });
   const router = new RoutePlanner({ ...base, packs, hazards });
   const places = new PlaceFinder({ ...base, packs });
-  const trips = new TripLibrary({ ...base, session, writeQueue });
+  const trips = new TripLibrary({ ...base, writeQueue });
   const ride = new RideController({ ...base, router, trips });
   const hazardAlerter = new HazardAlerter({ ...base, hazards, ride });
   const weatherReminder = new WeatherReminder(base);
 
+  registerCommentWrites(writeQueue, base);
   session.registerCleanup(async ({ isDeleted }) => {
     if (isDeleted) await erasePlaces(store);
   });
@@ -74,7 +76,6 @@ function startAppRuntime(services: AppServices): AppRuntime {
     writeQueue,
     packs,
     hazards,
-    trips,
     ride,
     hazardAlerter,
     weatherReminder,

@@ -1,3 +1,100 @@
-export const community = {};
+export const community = {
+  sectionsLabel: 'Community sections',
+  sections: { feed: 'Feed', leaderboard: 'Leaderboard', city: 'City' },
+  feed: {
+    emptyTitle: 'Be the first to share',
+    emptyMessage: 'Rides that people share appear here, with their start and end hidden.',
+    emptyAction: 'Choose a ride',
+    signedOutTitle: 'Ride with others',
+    signedOutMessage: 'Sign in to see shared rides, cheer them on and post your own.',
+  },
+  post: {
+    title: 'Shared ride',
+    removedTitle: 'Post removed',
+    removedAction: 'Back to the feed',
+    hiddenRoute: 'Route hidden for privacy',
+    like_one: 'Like, {{count}} like',
+    like_other: 'Like, {{count}} likes',
+    comments_one: '{{count}} comment',
+    comments_other: '{{count}} comments',
+    react: 'Add a reaction',
+    reaction: '{{emoji}} reaction, {{count}}',
+  },
+  comments: {
+    empty: 'No comments yet. Say something kind.',
+    label: 'Add a comment',
+    send: 'Send comment',
+    write: 'Comment: {{text}}',
+    discardTitle: 'Discard your comment?',
+  },
+  menu: {
+    post: {
+      open: 'Options for the post by {{name}}',
+      title: 'Post by {{name}}',
+      delete: 'Delete post',
+      deleteTitle: 'Delete this post?',
+      deleteMessage: 'Its likes and comments go too. The ride stays in your trips.',
+      flag: 'Flag post',
+    },
+    comment: {
+      open: 'Options for the comment by {{name}}',
+      title: 'Comment by {{name}}',
+      delete: 'Delete comment',
+      deleteTitle: 'Delete this comment?',
+      deleteMessage: 'This can’t be undone.',
+      flag: 'Flag comment',
+    },
+    flagHint: 'For abuse, spam or private details',
+    block: 'Block rider',
+    blockConfirm: 'Block',
+    blockTitle: 'Block {{name}}?',
+    blockMessage:
+      'You won’t see each other’s posts, comments or ranks. You can undo this in Profile.',
+    done: {
+      delete: 'Deleted',
+      flag: 'Thanks. It’s flagged for the moderators.',
+      block: 'Rider blocked',
+    },
+  },
+  blocked: {
+    title: 'Blocked riders',
+    emptyTitle: 'No one is blocked',
+    emptyMessage: 'To block a rider, open the menu on their post or comment.',
+    unblock: 'Unblock',
+    unblockLabel: 'Unblock {{name}}',
+  },
+  leaderboard: {
+    periodLabel: 'Period',
+    periods: { week: 'Week', month: 'Month' },
+    subtitles: { week: 'Distance since Monday', month: 'Distance this month' },
+    you: 'You',
+    rank: 'Rank {{rank}}, {{name}}, {{distance}}',
+    unranked: 'Ride to get a rank',
+    emptyTitle: 'First place is open',
+    emptyMessage: 'No one here has ridden yet. Your next ride puts you on top.',
+    pickTitle: 'Where do you ride?',
+    pickMessage:
+      'Pick a neighbourhood to join its leaderboard. Riders there see your name and distance.',
+    pickAction: 'Pick a neighbourhood',
+    signedOutTitle: 'See where you rank',
+    signedOutMessage: 'Sign in to compare your distance with riders in your neighbourhood.',
+  },
+  city: {
+    ridesToday: 'Rides today',
+    activeHazards: 'Active hazards',
+    count: '{{count, number}}',
+    weekTitle: 'Distance by day',
+    heatmapTitle: 'Most-ridden streets',
+    heatmapLegend: 'Bolder lines have more rides. A street shows once five riders have used it.',
+    heatmapEmpty: 'No street has five riders yet. Until then, it stays private.',
+    openHeatmap: 'Open the heatmap',
+    noRegionTitle: 'No cities yet',
+    noRegionMessage: 'A city’s figures appear here once Calmlane covers it.',
+  },
+};
 
-export const communityErrors = {};
+export const communityErrors = {
+  POST_NOT_FOUND: 'This post is no longer available.',
+  COMMENT_NOT_FOUND: 'This comment is no longer available.',
+  NEIGHBOURHOOD_NOT_FOUND: 'That neighbourhood is no longer listed. Pick another.',
+};

@@ -1,0 +1,75 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '../../../api/api-errors.ts';
+import { usePost } from '../../../api/community/community-queries.ts';
+import { SignInPanel } from '../../../components/account/SignInPanel.tsx';
+import { QueryList } from '../../../components/feedback/QueryList.tsx';
+import { StatusPanel } from '../../../components/feedback/StatusPanel.tsx';
+import { AppText } from '../../../components/ui/AppText.tsx';
+import { Screen } from '../../../components/ui/Screen.tsx';
+import { useCurrentUser } from '../../../hooks/account/useCurrentUser.ts';
+import { useCommentThread } from '../../../hooks/community/useCommentThread.ts';
+import type { User } from '../../../store/session/session-slice.ts';
+import { CommentCard } from './CommentCard.tsx';
+import { CommentComposer } from './CommentComposer.tsx';
+import { PostCard } from './PostCard.tsx';
+
+export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { postId } = route.params;
+
+  return (
+    <Screen
+      title={t('community.post.title')}
+      isScrollable={!user}
+      footer={<CommentComposer postId={postId} />}
+    >
+      {user ? (
+        <CommentThread postId={postId} user={user} />
+      ) : (
+        <SignInPanel
+          icon="people-outline"
+          title={t('community.feed.signedOutTitle')}
+          message={t('community.feed.signedOutMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function CommentThread({ postId, user }: { postId: string; user: User }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: post } = usePost(postId);
+  const { query, comments } = useCommentThread(postId, user);
+
+  if (hasErrorCode(query.error, 'POST_NOT_FOUND')) {
+    return (
+      <StatusPanel
+        icon="eye-off-outline"
+        tone="neutral"
+        title={t('community.post.removedTitle')}
+        message={t('errors.POST_NOT_FOUND')}
+        action={{ label: t('community.post.removedAction'), onPress: navigation.goBack }}
+      />
+    );
+  }
+
+  return (
+    <QueryList
+      query={query}
+      items={comments}
+      renderItem={(comment) => <CommentCard comment={comment} />}
+      itemHeight={96}
+      header={post && <PostCard post={post} onRemoved={navigation.goBack} />}
+      empty={
+        <AppText color="textSecondary" isCentered>
+          {t('community.comments.empty')}
+        </AppText>
+      }
+    />
+  );
+}
