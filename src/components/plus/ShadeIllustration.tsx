@@ -8,6 +8,7 @@ import { usePalette } from '../../theme/usePalette.ts';
 
 const [DARK_LEAF_COLOR, LIGHT_LEAF_COLOR, SUN_COLOR] = RISK_COLORS;
 const GROUND_Y = 168;
+const CLOUDS_PATH = 'M44 44h52M60 35h20M204 34h64M226 25h24';
 
 const TREES = [
   { x: 22, scale: 0.8, color: LIGHT_LEAF_COLOR },
@@ -27,6 +28,7 @@ export function ShadeIllustration(): ReactElement {
     <View aria-hidden style={[styles.frame, { backgroundColor: palette.primaryTint }]}>
       <View style={styles.scene}>
         <Svg width="100%" height="100%" viewBox="0 0 328 184">
+          <Path {...line} d={CLOUDS_PATH} stroke={palette.surface} strokeWidth={14} />
           <Circle cx={294} cy={98} r={22} fill={SUN_COLOR} opacity={0.25} />
           <Circle cx={294} cy={98} r={14} fill={SUN_COLOR} />
           <Rect y={GROUND_Y} width={328} height={16} fill={DARK_LEAF_COLOR} opacity={0.22} />
@@ -59,7 +61,7 @@ const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
     minHeight: 116,
-    maxHeight: 190,
+    maxHeight: 230,
     borderRadius: radii.card,
     overflow: 'hidden',
   },

@@ -63,9 +63,9 @@ export class WeatherReminder implements RuntimeProcess {
     const { notifier, backgroundTask } = this.dependencies.services;
     await this.runExclusively(async () => {
       await notifier.cancel();
+      if (!this.isEnabled()) await backgroundTask.setEnabled(false);
       // Schedules from the cache first, because the rider may leave before a request ends.
       await this.scheduleNotifications();
-      await backgroundTask.setEnabled(this.isEnabled());
     });
     await this.refreshNotifications();
   }
@@ -86,6 +86,7 @@ export class WeatherReminder implements RuntimeProcess {
     const weather = this.cell && findCachedWeather(queryClient, this.cell);
     const notifications = planNotifications({ timeOfDay, currentTime: new Date(), units, weather });
     for (const { time, content } of notifications) await services.notifier.schedule(time, content);
+    await services.backgroundTask.setEnabled(true);
   }
 
   private isEnabled(): boolean {

@@ -5,16 +5,16 @@ export const plus = {
   activeHeadline: 'You have Plus',
   lockedMessage: 'Cool routes are part of Plus. Upgrade to ride under the trees on hot days.',
   freePeriodMessage: 'Cool routes are free for everyone for now. With Plus you keep them.',
-  activeMessage: 'Cool routes are yours on every phone that you sign in on.',
+  activeMessage: 'Cool routes are yours wherever you sign in.',
   benefits: {
-    shade: { title: 'Cool routes', detail: 'Along tree-lined streets and through parks' },
+    shade: { title: 'Cool routes', detail: 'Tree-lined streets and park paths' },
     detour: {
       title: 'Never far out of your way',
       detail: 'At most 25% longer than the fast route',
     },
     offline: { title: 'Offline too', detail: 'Inside every map that you download' },
   },
-  alwaysFree: 'Safe, Fast and Flat routes, hazard alerts and navigation are always free.',
+  alwaysFree: 'Safe, Fast, Flat, hazard alerts and navigation are always free.',
   subscribe: 'Get Plus for {{price}} a month',
   terms: 'Renews monthly. Cancel any time in your app store.',
   signInReason: 'Plus belongs to your account, so it follows you to any phone.',
@@ -25,7 +25,7 @@ export const plus = {
     cancelled: 'Purchase cancelled. You weren’t charged.',
     unavailable: 'Plus can’t be bought in this version of Calmlane.',
     purchaseFailed: 'The purchase didn’t go through. Try again.',
-    nothingToRestore: 'No Plus purchase was found for this account.',
+    nothingToRestore: 'No Plus purchase was found.',
     restoreFailed: 'Your purchases couldn’t be checked. Try again.',
   },
 };
