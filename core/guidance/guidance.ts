@@ -3,7 +3,8 @@ import { compact } from 'es-toolkit';
 import type { GuidedRoute } from './guided-route.ts';
 import type { Motion } from './motion.ts';
 import {
-  findManeuverPrompt,
+  findEarlyPrompt,
+  findFinalPrompt,
   findStretchPrompt,
   type Prompt,
   type PromptHistory,
@@ -37,11 +38,13 @@ export function updateGuidance(route: GuidedRoute, guidance: Guidance, motion: M
   }
 
   const history = { ...guidance.history, status };
-  const maneuver = findManeuverPrompt(route, history, progressM, motion.speedMps);
-  const stretch = findStretchPrompt(route, maneuver.history, progressM);
+  const maneuver =
+    findFinalPrompt(route, history, progressM, motion.speedMps) ??
+    findEarlyPrompt(route, history, progressM, motion.speedMps);
+  const stretch = findStretchPrompt(route, maneuver?.history ?? history, progressM);
   return {
     position,
-    history: stretch.history,
-    prompts: compact([maneuver.prompt, stretch.prompt]),
+    history: (stretch ?? maneuver)?.history ?? history,
+    prompts: compact([maneuver?.prompt, stretch?.prompt]),
   };
 }

@@ -60,11 +60,25 @@ describe('maneuver prompts', () => {
     expect(offsetsM).toEqual([[300, 320, 340], [620]]);
   });
 
-  it('announces a fourth close turn together with the third', () => {
-    expect(listManeuverOffsets('0,0 0,300 20,300 20,320 40,320 40,600').slice(0, 2)).toEqual([
-      [300, 320, 340],
-      [340, 360],
+  it('announces a fifth close turn together with those still before it', () => {
+    const path = '0,0 0,300 20,300 20,320 40,320 40,340 300,340';
+
+    expect(listManeuverOffsets(path).slice(0, 2)).toEqual([
+      [300, 320, 340, 360],
+      [340, 360, 380],
     ]);
+  });
+
+  it('announces the exit of a spiral ramp at its entry', () => {
+    const { steps, ...route } = createGridRoute('0,0 0,300 20,300 20,320 -10,320 -10,300 -300,300');
+    const exit = steps.at(-2);
+
+    const guidances = replayFixes(
+      { ...route, steps: [steps[0], exit, steps.at(-1)] },
+      createGridFixes('0,0 0,300'),
+    );
+
+    expect(guidances.flatMap(({ prompts }) => prompts).at(-1).steps).toEqual([exit]);
   });
 
   it('repeats a turn for a rider who went back past it', () => {

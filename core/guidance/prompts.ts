@@ -1,5 +1,7 @@
 import { clamp } from 'es-toolkit';
 
+import { measureDistanceM } from '../geo/distance.ts';
+import { getPointAtOffset, type MeasuredPolyline } from '../geo/polyline.ts';
 import type { RouteStep } from '../routing/route.ts';
 import { findNextStepIndex, MANEUVER_EXIT_M, type GuidedRoute } from './guided-route.ts';
 import type { RoutePosition, RouteStatus } from './route-position.ts';
@@ -11,7 +13,8 @@ const FINAL_LEAD = { durationS: 9, minM: 45, maxM: 80 };
 /** On a shorter way, the early prompt would follow right after the previous maneuver. */
 const MIN_EARLY_PROMPT_STEP_M = 350;
 const MAX_MERGED_GAP_M = 50;
-const MAX_MERGED_STEP_COUNT = 3;
+const MAX_MERGED_STEP_COUNT = 4;
+const SPIRAL = { maxLengthM: 100, maxDiameterM: 30 };
 
 export type Prompt =
   | { kind: 'status'; status: Exclude<RouteStatus, 'on-route'> }
@@ -28,48 +31,59 @@ export interface PromptHistory {
   warningStartM?: number;
 }
 
-interface PromptResult {
+interface DuePrompt {
   history: PromptHistory;
-  prompt?: Prompt;
+  prompt: Prompt;
 }
 
-/** Returns the prompt that is due for the next maneuver, if any. */
-export function findManeuverPrompt(
+/** Returns the prompt that is spoken at a maneuver, if one is due. */
+export function findFinalPrompt(
+  { line, steps }: GuidedRoute,
+  history: PromptHistory,
+  progressM: number,
+  speedMps: number,
+): DuePrompt | undefined {
+  const index = findNextStepIndex(steps, progressM);
+  const mergedSteps = listMergedSteps(steps, index);
+  const newStep = mergedSteps.find((_, offset) => index + offset > (history.finalStepIndex ?? 0));
+  if (!newStep) return undefined;
+
+  const distanceM = newStep.startM - progressM;
+  const isDue =
+    distanceM <= getLeadM(FINAL_LEAD, speedMps) || isSpiral(line, progressM, newStep.startM);
+  if (!isDue) return undefined;
+
+  const lastIndex = index + mergedSteps.length - 1;
+  return {
+    history: { ...history, earlyStepIndex: lastIndex, finalStepIndex: lastIndex },
+    prompt: { kind: 'maneuver', steps: mergedSteps },
+  };
+}
+
+/** Returns the prompt that opens the guidance or prepares a maneuver, if one is due. */
+export function findEarlyPrompt(
   { steps }: GuidedRoute,
   history: PromptHistory,
   progressM: number,
   speedMps: number,
-): PromptResult {
+): DuePrompt | undefined {
   const index = findNextStepIndex(steps, progressM);
   const distanceM = steps[index].startM - progressM;
-  const isDue = ({ durationS, minM, maxM }: typeof FINAL_LEAD): boolean =>
-    distanceM <= clamp(speedMps * durationS, minM, maxM);
-  const { earlyStepIndex, finalStepIndex = 0 } = history;
+  const { earlyStepIndex } = history;
 
-  if (isDue(FINAL_LEAD)) {
-    const mergedSteps = listMergedSteps(steps, index);
-    // The last step of a merged prompt is repeated when a further one follows closely.
-    if (finalStepIndex >= (mergedSteps.length > 1 ? index + 1 : index)) return { history };
-    const lastIndex = index + mergedSteps.length - 1;
+  if (earlyStepIndex === undefined && distanceM >= MIN_EARLY_PROMPT_STEP_M) {
     return {
-      history: { ...history, earlyStepIndex: lastIndex, finalStepIndex: lastIndex },
-      prompt: { kind: 'maneuver', steps: mergedSteps },
+      history: { ...history, earlyStepIndex: index - 1 },
+      prompt: { kind: 'follow', step: steps[index - 1], distanceM },
     };
   }
 
-  if (earlyStepIndex === undefined) {
-    const isNear = distanceM < MIN_EARLY_PROMPT_STEP_M;
-    return {
-      history: { ...history, earlyStepIndex: isNear ? index : index - 1 },
-      prompt: isNear
-        ? { kind: 'early', step: steps[index], distanceM }
-        : { kind: 'follow', step: steps[index - 1], distanceM },
-    };
-  }
-
-  const needsEarlyPrompt =
-    earlyStepIndex < index && steps[index - 1].distM >= MIN_EARLY_PROMPT_STEP_M;
-  if (!needsEarlyPrompt || !isDue(EARLY_LEAD)) return { history };
+  const isDue =
+    earlyStepIndex === undefined ||
+    (earlyStepIndex < index &&
+      steps[index - 1].distM >= MIN_EARLY_PROMPT_STEP_M &&
+      distanceM <= getLeadM(EARLY_LEAD, speedMps));
+  if (!isDue) return undefined;
   return {
     history: { ...history, earlyStepIndex: index },
     prompt: { kind: 'early', step: steps[index], distanceM },
@@ -80,9 +94,9 @@ export function findStretchPrompt(
   { warnings }: GuidedRoute,
   history: PromptHistory,
   progressM: number,
-): PromptResult {
+): DuePrompt | undefined {
   const warning = findActiveWarning(warnings, progressM);
-  if (!warning || warning.startM <= (history.warningStartM ?? -1)) return { history };
+  if (!warning || warning.startM <= (history.warningStartM ?? -1)) return undefined;
   return {
     history: { ...history, warningStartM: warning.startM },
     prompt: { kind: 'stretch', warning },
@@ -110,4 +124,14 @@ function listMergedSteps(steps: readonly RouteStep[], index: number): RouteStep[
   const candidates = steps.slice(index, index + MAX_MERGED_STEP_COUNT);
   const gapIndex = candidates.findIndex(({ distM }) => distM > MAX_MERGED_GAP_M);
   return gapIndex === -1 ? candidates : candidates.slice(0, gapIndex + 1);
+}
+
+function getLeadM({ durationS, minM, maxM }: typeof FINAL_LEAD, speedMps: number): number {
+  return clamp(speedMps * durationS, minM, maxM);
+}
+
+/** GPS cannot tell the levels of a spiral ramp apart, so its exit is announced at its entry. */
+function isSpiral(line: MeasuredPolyline, startM: number, endM: number): boolean {
+  const diameterM = measureDistanceM(getPointAtOffset(line, startM), getPointAtOffset(line, endM));
+  return endM - startM <= SPIRAL.maxLengthM && diameterM <= SPIRAL.maxDiameterM;
 }

@@ -41,6 +41,12 @@ describe('progress', () => {
     expect(getLastPosition(NORTH, fixes).progressM).toBeCloseTo(100, 0);
   });
 
+  it('does not leap ahead with one bad fix', () => {
+    const fixes = [...createGridFixes('0,0 0,100'), createFix([0, 150], 21, { speedMps: 5 })];
+
+    expect(getLastPosition(NORTH, fixes).progressM).toBeLessThan(120);
+  });
+
   it('starts a loop at its start, although its end is nearer', () => {
     const loop = '0,0 0,2500 2500,2500 2500,0 10,0';
 

@@ -3,7 +3,9 @@ import { clamp } from 'es-toolkit';
 import { measureDistanceM } from '../geo/distance.ts';
 import { getPointAtOffset } from '../geo/polyline.ts';
 import {
+  createInitialMatch,
   matchRoute,
+  MAX_CONTINUOUS_SHIFT_M,
   OFF_ROUTE_DISTANCE_M,
   REJOIN_DISTANCE_M,
   type RouteMatch,
@@ -17,6 +19,10 @@ const MATCH_EXPIRY_MS = 4_000;
 const ARRIVAL_DISTANCE_M = 15;
 /** A smaller move backwards is GPS error, and leaves the progress unchanged. */
 const BACKWARD_TOLERANCE_M = 15;
+/** Progress may outrun the rider's speed by this much, so one bad fix cannot pass a turn. */
+const CATCH_UP_SPEED_MPS = 8;
+/** A fix is practically never off by more than this multiple of its reported accuracy. */
+const MAX_ERROR_PER_ACCURACY = 3;
 const WRONG_DIRECTION_DISTANCE_M = 30;
 const WRONG_DIRECTION_DURATION_MS = 3_000;
 
@@ -29,6 +35,7 @@ export interface RoutePosition {
   progressM: number;
   /** The highest progress since the rider last joined the route or turned around. */
   peakProgressM: number;
+  matches: readonly RouteMatch[];
   matchedAt?: number;
   strayingSince?: number;
   reversingSince?: number;
@@ -37,7 +44,12 @@ export interface RoutePosition {
 }
 
 export function createRoutePosition(progressM = 0): RoutePosition {
-  return { status: 'approaching', progressM, peakProgressM: progressM };
+  return {
+    status: 'approaching',
+    progressM,
+    peakProgressM: progressM,
+    matches: [createInitialMatch(progressM)],
+  };
 }
 
 export function updateRoutePosition(
@@ -45,36 +57,60 @@ export function updateRoutePosition(
   position: RoutePosition,
   motion: Motion,
 ): RoutePosition {
-  const { status, progressM, matchedAt = -Infinity } = position;
+  const { status, matchedAt = -Infinity } = position;
   if (status === 'arrived') return position;
 
   const canSkip = status !== 'on-route' || motion.fix.t - matchedAt >= MATCH_EXPIRY_MS;
-  const match = matchRoute(line, motion, { progressM, canSkip });
-  if (!match || (status === 'off-route' && match.distanceM > REJOIN_DISTANCE_M)) {
+  const matches = matchRoute(line, position.matches, motion, canSkip);
+  if (
+    matches.length === 0 ||
+    (status === 'off-route' && matches[0].distanceM > REJOIN_DISTANCE_M)
+  ) {
     return applyMissingMatch(line, position, motion);
   }
-  if (line.lengthM - match.offsetM <= ARRIVAL_DISTANCE_M) {
-    return { status: 'arrived', progressM: line.lengthM, peakProgressM: line.lengthM };
-  }
-  return applyMatch(position, match, motion.fix.t);
+  const newPosition = applyMatches(position, matches, motion);
+  return line.lengthM - newPosition.progressM <= ARRIVAL_DISTANCE_M
+    ? { ...newPosition, status: 'arrived', progressM: line.lengthM, peakProgressM: line.lengthM }
+    : newPosition;
 }
 
-function applyMatch(position: RoutePosition, match: RouteMatch, time: number): RoutePosition {
-  const { offsetM, isOpposed } = match;
+function applyMatches(
+  position: RoutePosition,
+  matches: RouteMatch[],
+  motion: Motion,
+): RoutePosition {
+  const [{ offsetM, isOpposed }] = matches;
+  const time = motion.fix.t;
   const wasOnRoute = position.status === 'on-route';
-  const progressM = wasOnRoute
-    ? clamp(position.progressM, offsetM, offsetM + BACKWARD_TOLERANCE_M)
-    : offsetM;
+  const progressM = smoothProgress(position, offsetM, motion);
   const peakProgressM = wasOnRoute ? Math.max(position.peakProgressM, progressM) : progressM;
 
-  const isReversing = isOpposed && peakProgressM - offsetM >= WRONG_DIRECTION_DISTANCE_M;
+  const isReversing =
+    isOpposed && motion.speedMps > 0 && peakProgressM - offsetM >= WRONG_DIRECTION_DISTANCE_M;
   const reversingSince = isReversing ? (position.reversingSince ?? time) : undefined;
   const isWrongDirection = wasOnRoute
     ? time - (reversingSince ?? time) >= WRONG_DIRECTION_DURATION_MS
     : isOpposed;
 
   const status = isWrongDirection ? 'wrong-direction' : 'on-route';
-  return { status, progressM, peakProgressM, reversingSince, matchedAt: time };
+  return { status, progressM, peakProgressM, reversingSince, matches, matchedAt: time };
+}
+
+function smoothProgress(
+  { status, progressM, matchedAt = 0 }: RoutePosition,
+  offsetM: number,
+  { fix, speedMps }: Motion,
+): number {
+  const shiftM = Math.abs(offsetM - progressM);
+  if (status === 'approaching' && shiftM <= MAX_ERROR_PER_ACCURACY * fix.accuracyM)
+    return progressM;
+  if (status !== 'on-route' || shiftM > MAX_CONTINUOUS_SHIFT_M) return offsetM;
+
+  const maxAdvanceM = ((speedMps + CATCH_UP_SPEED_MPS) * (fix.t - matchedAt)) / 1000;
+  return Math.min(
+    clamp(progressM, offsetM, offsetM + BACKWARD_TOLERANCE_M),
+    progressM + maxAdvanceM,
+  );
 }
 
 function applyMissingMatch(

@@ -3,6 +3,9 @@ import type { Locator, Page } from '@playwright/test';
 import { setSimulator } from './simulator.ts';
 import { expect } from './test.ts';
 
+/** About a kilometre from where the simulated rider starts. */
+export const RIDE_DESTINATION = 'Kaisaniemenranta';
+
 /** The simulated rider covers 300 m in each real second. */
 const FAST_SPEED_FACTOR = 60;
 const RIDE_TIMEOUT_MS = 90_000;
@@ -37,4 +40,11 @@ export async function recordSpeech(page: Page): Promise<string[]> {
     utterance.dispatchEvent(new Event('end'));
   }`);
   return spokenTexts;
+}
+
+export async function panMap(page: Page): Promise<void> {
+  await page.mouse.move(120, 400);
+  await page.mouse.down();
+  await page.mouse.move(170, 420, { steps: 4 });
+  await page.mouse.up();
 }

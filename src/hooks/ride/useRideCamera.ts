@@ -19,25 +19,29 @@ export interface RideCamera {
   detach: () => void;
   showOverview: () => void;
   recenter: () => void;
+  /** Repeats the current move, which a change of layout requires. */
+  refresh: () => void;
 }
 
 export function useRideCamera(): RideCamera {
   const { store } = useRuntime();
   const [detachedCamera, setDetachedCamera] = useState<MapCamera>();
   const [revision, setRevision] = useState(0);
+  const refresh = (): void => setRevision((previous) => previous + 1);
   const getRide = (): Partial<ActiveRide> => store.getState().ride.active ?? {};
 
   return {
     detachedCamera,
     revision,
+    refresh,
     detach: () => setDetachedCamera(detachedCamera ?? createFollowCamera(getRide(), revision)),
     showOverview: () => {
       setDetachedCamera(createOverviewCamera(getRide(), revision));
-      setRevision(revision + 1);
+      refresh();
     },
     recenter: () => {
       setDetachedCamera(undefined);
-      setRevision(revision + 1);
+      refresh();
     },
   };
 }

@@ -24,14 +24,14 @@ export function NavigationLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   const camera = useRideCamera();
   const { endRide, isEnding } = useEndRide();
-  const [footerHeight, setFooterHeight] = useState<number>();
+  const [footerHeight, setFooterHeight] = useState(0);
   const [openPanel, setOpenPanel] = useState<'report' | 'options'>();
   const closePanel = (): void => setOpenPanel(undefined);
   useBackButton(true, openPanel ? closePanel : endRide);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + spacing.md }]}>
-      {footerHeight !== undefined && <RideMap camera={camera} footerHeight={footerHeight} />}
+      <RideMap camera={camera} footerHeight={footerHeight} />
       <View style={styles.overlays}>
         <GuidanceBanner />
         <View style={styles.middle}>
@@ -54,7 +54,14 @@ export function NavigationLayout(): ReactElement {
         </View>
         {openPanel === 'report' ? <QuickReportPanel onClose={closePanel} /> : <HazardAlertBanner />}
       </View>
-      <RideFooter onEnd={endRide} isEnding={isEnding} onHeightChange={setFooterHeight} />
+      <RideFooter
+        onEnd={endRide}
+        isEnding={isEnding}
+        onHeightChange={(height) => {
+          setFooterHeight(height);
+          camera.refresh();
+        }}
+      />
       {openPanel === 'options' && (
         <RouteOptionsSheet onShowOverview={camera.showOverview} onClose={closePanel} />
       )}

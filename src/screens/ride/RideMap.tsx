@@ -12,8 +12,8 @@ import {
 import { useRideHazardMarkers } from '../../hooks/hazards/useRideHazardMarkers.ts';
 import { useActiveRide } from '../../hooks/ride/useActiveRide.ts';
 import { createFollowCamera, type RideCamera } from '../../hooks/ride/useRideCamera.ts';
+import { useRideLines } from '../../hooks/ride/useRideLines.ts';
 import { RiderArrow } from './RiderArrow.tsx';
-import { useRideLines } from './useRideLines.ts';
 
 /** The rider sits this far above the footer, which leaves room for a hazard alert between them. */
 const RIDER_CLEARANCE = 196;
@@ -59,7 +59,7 @@ export function RideMap({ camera, footerHeight }: Props): ReactElement | null {
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => {
         setHeight(nativeEvent.layout.height);
-        if (!detachedCamera) camera.recenter();
+        camera.refresh();
       }}
     >
       <CityMap

@@ -1,3 +1,4 @@
+import { FAKE_ORIGIN } from '../../../test/fakes/fake-router.ts';
 import { createFakePlan, rideAlong } from '../../../test/test-ride.ts';
 import { startTestRuntime } from '../../../test/test-runtime.ts';
 import { JOURNAL_PATH } from './ride-journal.ts';
@@ -60,6 +61,15 @@ describe('guidance without a screen', () => {
     emitFix(app, 1000, { accuracyM: 31 });
 
     expect(getRideState(app).active.pose).toBeUndefined();
+  });
+
+  it('does not record the way from a cached first fix', async () => {
+    const app = await startRide();
+    await rideAlong(app, '3000,0');
+
+    emitFix(app, 3_600_000, FAKE_ORIGIN);
+
+    expect(getRideState(app).active.distanceM).toBe(0);
   });
 
   it('keeps the running ride when Start is pressed twice', async () => {

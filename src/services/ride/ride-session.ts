@@ -15,6 +15,7 @@ import { RouteFollower, type RouteChange } from './route-follower.ts';
 import { VoiceQueue } from './voice-queue.ts';
 
 const ALERT_SPEECH_EXPIRY_MS = 20_000;
+const MAX_FIRST_FIX_AGE_MS = 30_000;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 interface Dependencies extends RuntimeBase {
@@ -29,7 +30,7 @@ export class RideSession {
   track: TrackPoint[];
   motion?: Motion;
 
-  private readonly recorder = new TrackRecorder();
+  private recorder = new TrackRecorder();
   private readonly voice: VoiceQueue;
   private readonly follower?: RouteFollower;
   private isStopped = false;
@@ -62,7 +63,11 @@ export class RideSession {
 
   /** Returns undefined for a fix that is inaccurate or out of order. */
   handleFix(fix: LocationFix): RideUpdate | undefined {
-    if (fix.accuracyM > MAX_ACCURACY_M || fix.t <= (this.motion?.fix.t ?? 0)) return undefined;
+    const gapMs = fix.t - (this.motion?.fix.t ?? 0);
+    if (fix.accuracyM > MAX_ACCURACY_M || gapMs <= 0) return undefined;
+    // The system can open with a cached fix from somewhere else, which is no part of this ride.
+    if (this.track.length === 0 && gapMs > MAX_FIRST_FIX_AGE_MS)
+      this.recorder = new TrackRecorder();
 
     const { follower } = this;
     this.motion = updateMotion(this.motion, fix);

@@ -111,7 +111,8 @@ export class RouteFollower {
 
   private reportRerouteFailure(error: unknown): void {
     const status = isTransientError(error) ? 'offline' : 'failed';
-    if (status === this.rerouteStatus) return;
+    const wasReplaced = this.pendingRequest !== undefined;
+    if (wasReplaced || status === this.rerouteStatus) return;
     this.rerouteStatus = status;
     this.dependencies.voice.enqueue({
       text: i18n.t(`ride.reroute.${status}`),

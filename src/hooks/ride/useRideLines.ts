@@ -1,7 +1,11 @@
 import { measurePolyline } from '../../../core/geo/polyline.ts';
-import { useActiveRide } from '../../hooks/ride/useActiveRide.ts';
+import {
+  createConnectorLine,
+  createProgressLines,
+  createTrackLine,
+} from '../../components/ride/ride-lines.ts';
 import type { MapLine } from '../../services/map/map-adapter.ts';
-import { createConnectorLine, createProgressLines, createTrackLine } from './ride-lines.ts';
+import { useActiveRide } from './useActiveRide.ts';
 
 /** The route is redrawn in steps of this length. The rider's arrow hides the difference. */
 const PROGRESS_STEP_M = 10;
