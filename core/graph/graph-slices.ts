@@ -1,4 +1,8 @@
-import { computeBoundingBox, type BoundingBox } from '../geo/bounding-box.ts';
+import {
+  computeBoundingBox,
+  intersectsBoundingBox,
+  type BoundingBox,
+} from '../geo/bounding-box.ts';
 import { assembleGraph } from './assemble-graph.ts';
 import { getSegmentPoints } from './points.ts';
 import { RowSelection } from './row-selection.ts';
@@ -10,8 +14,7 @@ import type { StreetGraph } from './street-graph.ts';
 export function sliceStreetGraph(graph: StreetGraph, bbox: BoundingBox): StreetGraph {
   const segments = new RowSelection(graph.metadata.regionSegmentCount);
   for (const segment of findCandidateSegments(graph, bbox)) {
-    const [west, south, east, north] = computeBoundingBox(getSegmentPoints(graph, segment));
-    if (east >= bbox[0] && north >= bbox[1] && west <= bbox[2] && south <= bbox[3]) {
+    if (intersectsBoundingBox(bbox, computeBoundingBox(getSegmentPoints(graph, segment)))) {
       segments.selectRow(graph.segmentIds[segment], 0, segment);
     }
   }
