@@ -18,7 +18,7 @@ import {
 } from './pack-format.ts';
 import { encodePmtilesHeader, PMTILES_HEADER_BYTES } from './pmtiles-header.ts';
 
-export interface PackContent {
+interface PackContent {
   /** Gives every import's pack its own checksum, even where the area has not changed. */
   importId: string;
   bbox: BoundingBox;

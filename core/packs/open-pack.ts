@@ -17,7 +17,7 @@ import {
 } from './pack-format.ts';
 import { PMTILES_HEADER_BYTES, PMTILES_SIGNATURE } from './pmtiles-header.ts';
 
-export interface PackFile {
+interface PackFile {
   sizeBytes: number;
   readBytes: (offset: number, length: number) => Promise<Uint8Array>;
 }

@@ -14,7 +14,7 @@ export interface MatchOptions {
   kind?: PlaceKind;
 }
 
-export interface PlaceMatch {
+interface PlaceMatch {
   placeIndex: number;
   score: number;
 }

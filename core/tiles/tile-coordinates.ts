@@ -1,6 +1,6 @@
 import type { BoundingBox } from '../geo/bounding-box.ts';
 
-export const MIN_TILE_ZOOM = 8;
+export const MIN_TILE_ZOOM = 7;
 /** Renderers scale these tiles up for higher zoom levels. */
 export const MAX_TILE_ZOOM = 14;
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { openSettings } from './settings.ts';
+
 export async function openOfflineMaps(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await openSettings(page);
   await page.getByRole('button', { name: /Offline maps/ }).click();
 }

@@ -13,6 +13,7 @@ export function usePacksQuery(): UseQueryResult<Pack[]> {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: PACKS_QUERY_KEY,
+    staleTime: 0,
     queryFn: async ({ signal }) =>
       packSchema.array().parse((await readData(api.GET('/v1/packs', { signal }))).items),
   });

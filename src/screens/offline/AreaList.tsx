@@ -41,7 +41,9 @@ export function AreaList({ areas, onSelect, children }: Props): ReactElement {
           {children}
           <View style={styles.text}>
             <AppText weight="600">
-              {t('offline.storageUsed', { size: formatFileSize(usedBytes) })}
+              {t(usedBytes > 0 ? 'offline.storageUsed' : 'offline.nothingStored', {
+                size: formatFileSize(usedBytes),
+              })}
             </AppText>
             <AppText variant="detail" color="textSecondary">
               {t('offline.introduction')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { BoundingBox } from '../../../core/geo/bounding-box.ts';
 import type { LatLng } from '../../../core/geo/lat-lng.ts';
@@ -13,7 +13,11 @@ import { defineStyles } from '../../theme/define-styles.ts';
 import { radii, spacing } from '../../theme/metrics.ts';
 import { usePalette } from '../../theme/usePalette.ts';
 
-export const AREA_MAP_HEIGHT = 200;
+const WINDOW_HEIGHT_SHARE = 0.3;
+
+export function useAreaMapHeight(): number {
+  return useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+}
 
 interface Props {
   areas: OfflineArea[];
@@ -25,6 +29,7 @@ interface Props {
 export function AreaMap({ areas, selectedArea, position }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const height = useAreaMapHeight();
   const color = usePalette().primary;
   const { bbox, name } = selectedArea.pack;
   const readyOutlines = areas
@@ -33,7 +38,7 @@ export function AreaMap({ areas, selectedArea, position }: Props): ReactElement 
   const accessibilityLabel = t('offline.yourPosition');
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { height }]}>
       <CityMap
         camera={{ bounds: bbox }}
         lines={[...readyOutlines, createOutline('selection', bbox, color)]}
@@ -65,7 +70,6 @@ function createOutline(
 
 const useStyles = defineStyles((palette) => ({
   frame: {
-    height: AREA_MAP_HEIGHT,
     marginHorizontal: spacing.lg,
     marginVertical: spacing.sm,
     borderRadius: radii.card,

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton.tsx';
 import { radii, spacing } from '../../theme/metrics.ts';
-import { AREA_MAP_HEIGHT } from './AreaMap.tsx';
+import { useAreaMapHeight } from './AreaMap.tsx';
 
 export function OfflineMapsSkeleton(): ReactElement {
   return (
     <Skeleton style={styles.content}>
-      <SkeletonBlock height={AREA_MAP_HEIGHT} borderRadius={radii.card} />
+      <SkeletonBlock height={useAreaMapHeight()} borderRadius={radii.card} />
       <SkeletonBlock height={18} width="55%" />
       <SkeletonBlock height={14} width="85%" />
       <SkeletonBlock height={180} borderRadius={radii.card} />

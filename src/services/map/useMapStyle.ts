@@ -6,7 +6,7 @@ import { selectIsDrawingPacks, selectReadyPacks } from '../../store/packs/packs-
 import { useScheme } from '../../theme/usePalette.ts';
 import { createMapStyle, getPackResources, getServerResources } from './style/create-map-style.ts';
 
-/** Returns the style of both MapLibre adapters, which draws the packs while the server is away. */
+/** Returns the style of both MapLibre adapters. It draws packs while the server is unreachable. */
 export function useMapStyle(): StyleSpecification {
   const { apiBaseUrl, files } = useRuntime().services;
   const scheme = useScheme();

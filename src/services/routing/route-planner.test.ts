@@ -5,6 +5,7 @@ import { createTestPack, townGraph } from '../../../core/testing/test-packs.ts';
 import { downloadPacks } from '../../../test/offline-packs.ts';
 import { startTestRuntime, type TestRuntime } from '../../../test/test-runtime.ts';
 import { NetworkError } from '../../api/api-errors.ts';
+import { getPackPath } from '../packs/pack-files.ts';
 
 const west = { name: 'West', ...createTestPack(-100, 4500) };
 const east = { name: 'East', ...createTestPack(3500, 8100) };
@@ -58,6 +59,17 @@ describe('offline', () => {
     expect(await planRoute({ ...errand, mode })).toEqual(
       regionRouter.planRoute({ ...errand, mode }),
     );
+  });
+
+  it('drops a pack whose graph is damaged', async () => {
+    const [pack] = app.runtime.packs.library.listPacks();
+    const index = Buffer.from(west.bytes).indexOf('Garden Lane');
+    await app.services.files.write(getPackPath(pack), west.bytes.slice().fill(0, index, index + 1));
+    app.services.connectivity.setOnline(false);
+
+    await expect(planRoute()).rejects.toThrow(NetworkError);
+
+    expect(app.runtime.store.getState().packs.downloads).toMatchObject([{ failure: 'damaged' }]);
   });
 
   it('plans across two neighbouring packs', async () => {

@@ -47,9 +47,19 @@ export function splitRegion(graph: StreetGraph, center: LatLng, cellSizeM: numbe
     if (areas.has(key)) continue;
 
     const cell: BoundingBox = [lngs[column], lats[row], lngs[column + 1], lats[row + 1]];
-    areas.set(key, { key, cell, bbox: expandBoundingBox(cell, OVERLAP_M) });
+    areas.set(key, { key, cell, bbox: addOverlap(cell, graph.metadata.bbox) });
   }
   return [...areas.values()];
+}
+
+function addOverlap(cell: BoundingBox, limit: BoundingBox): BoundingBox {
+  const [west, south, east, north] = expandBoundingBox(cell, OVERLAP_M);
+  return [
+    Math.max(west, limit[0]),
+    Math.max(south, limit[1]),
+    Math.min(east, limit[2]),
+    Math.min(north, limit[3]),
+  ];
 }
 
 /** The outer cells stretch to fit, and a remainder under half a cell joins the central one. */

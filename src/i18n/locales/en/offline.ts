@@ -1,6 +1,7 @@
 export const offline = {
   title: 'Offline maps',
-  introduction: 'Download an area to search, plan and ride with no connection.',
+  introduction: 'Search, plan and ride with no connection.',
+  nothingStored: 'Take the map with you',
   storageUsed: '{{size}} used on this phone',
   megabytes: '{{value, number}} MB',
   yourArea: 'Your area',
@@ -8,7 +9,7 @@ export const offline = {
   showOnMap: 'Shows this area on the map',
   mapDate: 'Map from {{date}}',
   addedDate: 'Added {{date}}',
-  credit: 'Map data © OpenStreetMap contributors, under the Open Database Licence.',
+  credit: 'Map data © OpenStreetMap contributors (ODbL)',
   empty: {
     title: 'No areas yet',
     message: 'Areas to download appear here once Calmlane covers a city.',
@@ -22,7 +23,7 @@ export const offline = {
     updatable: 'A newer map is available',
   },
   failures: {
-    network: 'The download stopped. It will continue where it left off.',
+    network: 'The download stopped. Its progress is kept.',
     storage: 'There isn’t enough space on this phone. Free some up and try again.',
     damaged: 'This map is damaged. Download it again.',
     outdated: 'This version of the map is out of date. Download the current one.',
