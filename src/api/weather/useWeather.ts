@@ -3,6 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime.ts';
+import { useIsOnline } from '../../hooks/common/useIsOnline.ts';
 import { useRuntime } from '../../hooks/common/useRuntime.ts';
 import {
   createWeatherQuery,
@@ -17,7 +18,7 @@ const MAX_FRESH_AGE_MS = 30 * millisecondsInMinute;
 export interface WeatherState {
   weather?: Weather;
   isLoading: boolean;
-  /** `weather` is a last known value, because the server or its feed is failing. */
+  /** `weather` is a last known value, because the network, the server or its feed is failing. */
   isStale: boolean;
   refresh: () => void;
 }
@@ -25,6 +26,7 @@ export interface WeatherState {
 export function useWeather(position: LatLng | undefined): WeatherState {
   const { api, queryClient } = useRuntime();
   const currentTime = useCurrentTime();
+  const isOnline = useIsOnline();
   const { data, isPending, isError, refetch } = useQuery<Weather>({
     ...(position
       ? createWeatherQuery(api, position)
@@ -37,7 +39,7 @@ export function useWeather(position: LatLng | undefined): WeatherState {
   return {
     weather: isError && position ? findCachedWeather(queryClient, position) : data,
     isLoading: isPending,
-    isStale: isError || isOld,
+    isStale: isError || isOld || !isOnline,
     refresh: () => void refetch(),
   };
 }

@@ -28,7 +28,13 @@ export function ShadeIllustration(): ReactElement {
     <View aria-hidden style={[styles.frame, { backgroundColor: palette.primaryTint }]}>
       <View style={styles.scene}>
         <Svg width="100%" height="100%" viewBox="0 0 328 184">
-          <Path {...line} d={CLOUDS_PATH} stroke={palette.surface} strokeWidth={14} />
+          <Path
+            {...line}
+            d={CLOUDS_PATH}
+            stroke={palette.primary}
+            strokeWidth={14}
+            opacity={0.12}
+          />
           <Circle cx={294} cy={98} r={22} fill={SUN_COLOR} opacity={0.25} />
           <Circle cx={294} cy={98} r={14} fill={SUN_COLOR} />
           <Rect y={GROUND_Y} width={328} height={16} fill={DARK_LEAF_COLOR} opacity={0.22} />

@@ -43,11 +43,20 @@ describe('WeatherCard', () => {
     }
   });
 
-  it('shows the last value with its time when the server cannot be reached', async () => {
-    const { runtime, services } = await renderWithForecast(CARD);
+  it('shows the last value with its time while the phone is offline', async () => {
+    const { services } = await renderWithForecast(CARD);
     await screen.findByText('14°');
 
     act(() => services.connectivity.setOnline(false));
+
+    expect(screen.getByLabelText(/14°, As of 12:05/)).toBeOnTheScreen();
+  });
+
+  it('shows the last value with its time when a refresh fails', async () => {
+    const { runtime, server } = await renderWithForecast(CARD);
+    await screen.findByText('14°');
+
+    server.router.refuse('get', '/v1/weather', 503, 'WEATHER_UNAVAILABLE');
     await act(() => runtime.queryClient.invalidateQueries());
 
     expect(await screen.findByLabelText(/14°, As of 12:05/)).toBeOnTheScreen();
