@@ -5,7 +5,7 @@ import compression from 'compression';
 import helmet from 'helmet';
 
 import { ApiErrorFilter } from './common/api-error.filter.ts';
-import { createValidationPipe } from './common/validation-pipe.ts';
+import { RequestValidationPipe } from './common/validation-pipe.ts';
 
 const BODY_LIMIT = '100kb';
 const TRIP_BODY_LIMIT = '6mb';
@@ -28,7 +28,7 @@ export async function createApplication(
     type: (request) => request.method === 'PUT' && request.url?.startsWith('/v1/trips/'),
   });
   app.useBodyParser('json', { limit: BODY_LIMIT });
-  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalPipes(new RequestValidationPipe());
   app.useGlobalFilters(new ApiErrorFilter());
   return app;
 }
