@@ -16,12 +16,15 @@ export function getDatabaseUrl(databaseName?: string): string {
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const rows = await queryMaintenanceDatabase('SELECT FROM pg_database WHERE datname = $1', [name]);
-  if (rows.length === 0) {
-    await queryMaintenanceDatabase(
-      `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
-  }
+  if (rows.length === 0) await createDatabase(databaseUrl);
   await runMigrations(databaseUrl);
+}
+
+/** Creates an empty database, or a copy of the one at `templateUrl`, which must be unused. */
+export async function createDatabase(databaseUrl: string, templateUrl?: string): Promise<void> {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  const template = pg.escapeIdentifier(templateUrl ? getDatabaseName(templateUrl) : 'template0');
+  await queryMaintenanceDatabase(`CREATE DATABASE ${name} TEMPLATE ${template} ENCODING 'UTF8'`);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

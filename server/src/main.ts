@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { ConsoleLogger } from '@nestjs/common';
+import { ConsoleLogger, Logger } from '@nestjs/common';
 
 import { AppModule } from './app.module.ts';
 import { runProgram } from './cli/run-program.ts';
@@ -25,4 +25,5 @@ await runProgram(async () => {
   app.use(requireHttps);
   app.enableShutdownHooks();
   await app.listen(config.PORT, config.HOST);
+  Logger.log(`Listening on ${await app.getUrl()}`);
 });
