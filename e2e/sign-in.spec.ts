@@ -18,6 +18,16 @@ test('a guest creates an account and returns to the action that needed it', asyn
   await expect(page.getByRole('dialog', { name: 'Report a hazard' })).toBeVisible();
 });
 
+test('the development menu signs in as a seeded account', async ({ page }) => {
+  await openApp(page, { isOnboarded: false });
+  await page.getByRole('button', { name: 'Development menu' }).click();
+  const moderatorRow = page.getByRole('button', { name: 'moderator@example.com' });
+
+  await moderatorRow.click();
+
+  await expect(moderatorRow).toContainText('Signed in');
+});
+
 test('a revoked session leads to sign-in, and the new one survives a restart', async ({ page }) => {
   const account = await createAccount();
   await account.request('DELETE', '/v1/auth/sessions/current');

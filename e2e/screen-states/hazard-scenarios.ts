@@ -13,7 +13,7 @@ import { openApp } from '../support/open-app.ts';
 import { presetSimulator, setSimulator } from '../support/simulator.ts';
 import type { ScreenScenarios } from './screen-scenario.ts';
 
-const POSITION = { lat: 60.1768, lng: 24.9455 };
+const POSITION = { lat: 60.1762, lng: 24.9455 };
 const LONG_NOTE =
   'The bike lane is fenced off for about fifty metres and the diversion sends you into the tram ' +
   'tracks. Slow down early, cross the rails at a right angle and watch for lorries leaving the site.';
@@ -22,15 +22,15 @@ export const hazardScenarios: ScreenScenarios = {
   'Hazard pins and sheets': async ({ page, checkState }) => {
     const pressButton = (name: string | RegExp): Promise<void> =>
       page.getByRole('button', { name, exact: true }).click();
-    const [construction] = await Promise.all([
+    const [construction, ...clusteredHazards] = await Promise.all([
       createHazard({
         type: 'construction',
         note: LONG_NOTE,
         createdAt: subHours(Date.now(), 26).toISOString(),
-        ...offsetPoint(POSITION, 15, 10),
+        ...offsetPoint(POSITION, 17, -4),
       }),
-      createHazard({ type: 'glass', ...offsetPoint(POSITION, 90, -90) }),
-      createHazard({ type: 'other', ...offsetPoint(POSITION, 100, -95) }),
+      createHazard({ type: 'glass', ...offsetPoint(POSITION, -100, 22) }),
+      createHazard({ type: 'other', ...offsetPoint(POSITION, -110, 25) }),
     ]);
     await storeSession(page, await createAccount());
     await presetSimulator(page, { position: POSITION });
@@ -72,6 +72,7 @@ export const hazardScenarios: ScreenScenarios = {
     );
     await setSimulator(page, { isAirplaneMode: false });
     await checkState('hazard-refused', page.getByText('You can report 10 hazards an hour'));
+    await Promise.all(clusteredHazards.map(expireHazard));
   },
 
   'Hazards during a ride': async ({ page, checkState }) => {

@@ -2,8 +2,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useRuntime } from '../../hooks/common/useRuntime.ts';
 import { readData, type Schemas } from '../api-client.ts';
+import { hasErrorCode } from '../api-errors.ts';
 
 type Mutation<Body> = UseMutationResult<void, Error, Body>;
+
+export function isCodeRejection(error: unknown): boolean {
+  return hasErrorCode(error, 'CODE_INVALID') || hasErrorCode(error, 'CODE_EXPIRED');
+}
 
 export function useSendCode(): Mutation<Schemas['CodeRequestDto']> {
   const { api } = useRuntime();

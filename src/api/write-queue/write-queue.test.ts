@@ -18,6 +18,7 @@ async function startQueue(options: TestRuntimeOptions = { user: { id: 'owner' } 
 
   return {
     runtime,
+    server,
     services,
     send,
     discard,
@@ -53,8 +54,9 @@ describe('a write made offline', () => {
   });
 
   it('survives a restart', async () => {
-    (await startQueueWithUnsentNote()).runtime.stop();
-    expect((await startQueue({})).listAttempts()).toEqual(['first']);
+    const { runtime, server } = await startQueueWithUnsentNote();
+    runtime.stop();
+    expect((await startQueue({ server })).listAttempts()).toEqual(['first']);
   });
 
   it('is rejected if the phone cannot store it', async () => {

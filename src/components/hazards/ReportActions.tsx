@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime.ts';
 import type { ReportForm } from '../../hooks/hazards/useReportForm.ts';
 import { spacing } from '../../theme/metrics.ts';
-import { describeHazardEvidence } from '../../utils/describe-hazard.ts';
+import { formatAge } from '../../utils/format-time.ts';
 import { Notice } from '../feedback/Notice.tsx';
 import { Button } from '../ui/Button.tsx';
 
@@ -22,10 +22,10 @@ export function ReportActions({ form }: Props): ReactElement {
   if (!duplicate) {
     return <Button label={t('hazards.report.submit')} isBusy={isSaving} onPress={submitReport} />;
   }
-  const evidence = describeHazardEvidence(duplicate, currentTime);
+  const age = formatAge(duplicate.createdAt, currentTime);
   return (
     <View style={styles.actions}>
-      <Notice icon="people" tone="warning" message={t('hazards.duplicate.message', { evidence })} />
+      <Notice icon="people" tone="warning" message={t('hazards.duplicate.message', { age })} />
       <Button
         label={t('hazards.duplicate.confirm')}
         isBusy={isSaving}

@@ -6,21 +6,22 @@ import { PALETTES } from '../../theme/palettes.ts';
 import type { PointCluster } from '../map/cluster-points.ts';
 import { ClusterPin } from '../map/ClusterPin.tsx';
 import { MapPin } from '../map/MapPin.tsx';
+import { WAYPOINT_Z_INDEX } from '../route/route-markers.tsx';
 import { HAZARD_ICONS } from './hazard-icons.ts';
 
-/** Above points of interest. */
-const HAZARD_Z_INDEX = 2;
+/** Above the rider's dot, which would otherwise hide a hazard reported where the rider stands. */
+const CLUSTER_Z_INDEX = WAYPOINT_Z_INDEX + 1;
 
 const PIN_COLORS = { color: MARKER_COLORS.hazard, contentColor: MARKER_COLORS.onHazard };
 
 export function createHazardClusterMarker(cluster: PointCluster<VisibleHazard>): MapMarker {
   const { id, position, count, members } = cluster;
-  if (count === 1) return createHazardMarker(members[0]);
+  if (count === 1) return { ...createHazardMarker(members[0]), zIndex: CLUSTER_Z_INDEX };
 
   return {
     id: `hazards-${id}`,
     position,
-    zIndex: HAZARD_Z_INDEX,
+    zIndex: CLUSTER_Z_INDEX,
     accessibilityLabel: i18n.t('hazards.cluster', { count }),
     view: <ClusterPin {...PIN_COLORS} count={count} />,
   };
@@ -33,7 +34,6 @@ export function createHazardMarker(hazard: VisibleHazard): MapMarker {
   return {
     id: `hazard-${id}${unsentReport ? '-unsent' : ''}`,
     position: { lat, lng },
-    zIndex: HAZARD_Z_INDEX,
     accessibilityLabel: unsentReport ? i18n.t('hazards.unsentPin', { type }) : type,
     view: unsentReport ? (
       <MapPin {...PIN_COLORS} icon="cloud-upload" color={PALETTES.light.warningTint} />

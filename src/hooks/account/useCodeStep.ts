@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '../../../core/accounts/sign-in.ts';
-import { useCreateSession, useSendCode } from '../../api/account/sign-in-mutations.ts';
+import {
+  isCodeRejection,
+  useCreateSession,
+  useSendCode,
+} from '../../api/account/sign-in-mutations.ts';
 import { hasErrorCode } from '../../api/api-errors.ts';
 import { describeError } from '../../api/describe-error.ts';
 import { showToast } from '../../components/feedback/show-toast.ts';
@@ -29,13 +33,14 @@ export function useCodeStep({ form, updateForm }: SignInFlow): CodeStepState {
 
   function handleError(error: Error): void {
     if (hasErrorCode(error, 'ACCOUNT_NOT_FOUND')) updateForm({ step: 'account' });
+    else if (isCodeRejection(error)) updateForm({ code: '', error: describeError(error) });
     else updateForm({ error: describeError(error) });
   }
 
   function verifyCode(code: string): void {
+    if (createSession.isPending) return;
     if (code.length < SIGN_IN_CODE_LENGTH) updateForm({ error: t('account.code.incomplete') });
-    else if (!createSession.isPending)
-      createSession.mutate({ email, code }, { onError: handleError });
+    else createSession.mutate({ email, code }, { onError: handleError });
   }
 
   function changeCode(text: string): void {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TEXT_LIMITS } from '../../../core/text-limits.ts';
-import { useCreateAccount } from '../../api/account/sign-in-mutations.ts';
+import { isCodeRejection, useCreateAccount } from '../../api/account/sign-in-mutations.ts';
 import { hasErrorCode } from '../../api/api-errors.ts';
 import { describeError } from '../../api/describe-error.ts';
 import { Button } from '../../components/ui/Button.tsx';
@@ -21,7 +21,7 @@ export function AccountStep({ form, updateForm }: SignInFlow): ReactElement {
   function showError(error: Error): void {
     if (hasErrorCode(error, 'VALIDATION_FAILED')) {
       updateForm({ error: t('account.create.invalid', TEXT_LIMITS.displayName) });
-    } else if (hasErrorCode(error, 'CODE_EXPIRED') || hasErrorCode(error, 'CODE_INVALID')) {
+    } else if (isCodeRejection(error)) {
       updateForm({ step: 'code', code: '', error: t('errors.CODE_EXPIRED') });
     } else {
       updateForm({ error: describeError(error) });

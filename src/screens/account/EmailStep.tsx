@@ -6,6 +6,8 @@ import { useSendCode } from '../../api/account/sign-in-mutations.ts';
 import { hasErrorCode } from '../../api/api-errors.ts';
 import { describeError } from '../../api/describe-error.ts';
 import { Button } from '../../components/ui/Button.tsx';
+import { ListRow } from '../../components/ui/ListRow.tsx';
+import { ListSection } from '../../components/ui/ListSection.tsx';
 import { Logo } from '../../components/ui/Logo.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
 import { TextField } from '../../components/ui/TextField.tsx';
@@ -64,6 +66,11 @@ export function EmailStep({ form, updateForm, reason }: Props): ReactElement {
         enterKeyHint="send"
         autoFocus
       />
+      <ListSection title={t('account.email.benefitsTitle')}>
+        <ListRow icon="warning-outline" title={t('account.email.benefits.hazards')} />
+        <ListRow icon="bicycle" title={t('account.email.benefits.trips')} />
+        <ListRow icon="people-outline" title={t('account.email.benefits.community')} />
+      </ListSection>
     </Screen>
   );
 }

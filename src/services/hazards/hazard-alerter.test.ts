@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { createFakePlan, parseFakePath, rideAlong } from '../../../test/test-ride.ts';
 import { startTestRuntime, type TestRuntime } from '../../../test/test-runtime.ts';
 
@@ -15,6 +17,18 @@ async function startRide() {
   await rideAlong(app, '0,0 0,50');
   return { ...app, hazard };
 }
+
+function lockScreen() {
+  AppState.currentState = 'background';
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+    listener('background');
+  }
+}
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mockClear();
+});
 
 describe('a hazard alert', () => {
   it('is not raised before 150 m', async () => {
@@ -87,8 +101,9 @@ describe('a hazard alert', () => {
     expect(app.services.haptics.playAlert).toHaveBeenCalledTimes(2);
   });
 
-  it('is raised for a hazard reported mid-ride', async () => {
+  it('is raised for a hazard reported mid-ride while the screen is locked', async () => {
     const app = await startRide();
+    lockScreen();
     const newHazard = addPothole(app, '0,120');
 
     await rideAlong(app, '0,50 0,55');
@@ -96,13 +111,16 @@ describe('a hazard alert', () => {
     expect(getAlert(app)?.hazard).toEqual(newHazard);
   });
 
-  it('is raised from the last known hazards while offline', async () => {
-    const app = await startRide();
-    app.services.connectivity.setOnline(false);
+  it('is raised from the last known hazards after a cold start without a network', async () => {
+    const { runtime, server, services, hazard } = await startRide();
+    runtime.stop();
+    services.connectivity.setOnline(false);
+    const app = await startTestRuntime({ server, services });
 
-    await rideAlong(app, '0,50 0,200');
+    await app.runtime.ride.startRide(createFakePlan());
+    await rideAlong(app, '0,0 0,200');
 
-    expect(getAlert(app)?.hazard).toEqual(app.hazard);
+    expect(getAlert(app)?.hazard).toEqual(hazard);
   });
 
   it('follows the heading on a ride without a route', async () => {

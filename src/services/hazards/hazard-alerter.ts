@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import { AccessibilityInfo } from 'react-native';
 
 import { computeBoundingBox, expandBoundingBox } from '../../../core/geo/bounding-box.ts';
 import { getRuler } from '../../../core/geo/distance.ts';
@@ -81,12 +82,14 @@ export class HazardAlerter implements RuntimeProcess {
 
   private announceAlerts(alerts: LocatedHazard<Hazard>[]): void {
     const { store, services, ride } = this.dependencies;
-    const { units } = store.getState().settings;
+    const { units, voice } = store.getState().settings;
     for (const { hazard } of alerts) ride.recordAlert(hazard.id);
 
     services.haptics.playAlert();
     for (const alert of uniqBy(alerts, ({ hazard }) => hazard.type)) {
-      ride.speak(describeHazardAhead(alert, formatSpokenDistance(alert.distanceM, units)));
+      const text = describeHazardAhead(alert, formatSpokenDistance(alert.distanceM, units));
+      if (voice) ride.speak(text);
+      else AccessibilityInfo.announceForAccessibility(text);
     }
   }
 

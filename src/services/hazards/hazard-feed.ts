@@ -74,6 +74,9 @@ export class HazardFeed implements RuntimeProcess {
     this.subscriptions = [
       watchState(store, (state) => state.hazards.items, scheduleSave),
       watchState(store, (state) => state.hazards.ownVotes, scheduleSave),
+      watchState(store, selectIsRiding, () => {
+        if (!this.isStreamNeeded()) this.restartStream();
+      }),
       services.connectivity.subscribe(() => this.restartStream()),
       () => appStateSubscription.remove(),
       scheduleSave.cancel,

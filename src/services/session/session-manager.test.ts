@@ -50,6 +50,16 @@ describe('a session', () => {
     expect(getUser(app)).toBeDefined();
   });
 
+  it('counts as expired when the keychain cannot be read', async () => {
+    const app = await startSignedIn();
+    jest.spyOn(app.services.tokenStorage, 'readToken').mockRejectedValueOnce(new Error('decrypt'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+    const { runtime } = await restartApp(app);
+
+    expect(runtime.store.getState().session.expiredAccount?.email).toBe(EMAIL);
+  });
+
   it('is not resumed from a token that outlived an uninstall', async () => {
     const app = await startSignedIn();
     await AsyncStorage.removeItem('session:v1');

@@ -29,7 +29,7 @@ export class SessionManager implements RuntimeProcess {
     const { services, store } = this.dependencies;
     const session = (await storedSession.read()) ?? {};
     // The iOS keychain outlives an uninstall, so a token counts only beside its stored user.
-    this.token = session.user && (await services.tokenStorage.readToken());
+    this.token = session.user && (await this.readStoredToken());
     store.dispatch(restoreSession(session));
     if (!this.token) store.dispatch(expireSession());
 
@@ -110,6 +110,16 @@ export class SessionManager implements RuntimeProcess {
     const action = this.deferredAction;
     this.deferredAction = undefined;
     return action;
+  }
+
+  /** A keychain entry that cannot be decrypted must lead to sign-in, not prevent the launch. */
+  private async readStoredToken(): Promise<string | undefined> {
+    try {
+      return await this.dependencies.services.tokenStorage.readToken();
+    } catch (error) {
+      logError(error);
+      return undefined;
+    }
   }
 
   private async clearAccount({ isDeleted }: { isDeleted: boolean }): Promise<void> {

@@ -1,7 +1,13 @@
 export const account = {
   email: {
     title: 'Sign in or join',
-    reason: 'Report hazards, keep your rides and ride with your neighbourhood.',
+    reason: 'An account is free, and all it needs is your email address.',
+    benefitsTitle: 'With an account',
+    benefits: {
+      hazards: 'Report and confirm hazards',
+      trips: 'Keep your trips, XP and badges',
+      community: 'Share rides with your city',
+    },
     label: 'Email address',
     placeholder: 'you@example.com',
     hint: 'We’ll email you a code. No password, no newsletters.',
