@@ -86,6 +86,16 @@ function listPlausibleRivals(graph: StreetGraph, { to, rivals }: Junction): numb
   return isPushed(graph, to) ? rivals : rivals.filter((exit) => !isPushed(graph, exit));
 }
 
+/** Returns the side to keep to when a jog into `to` leaves a way that continues straight. */
+export function classifyJog(graph: StreetGraph, from: number, to: number): Maneuver | undefined {
+  const straightAngle = listExits(graph, getEndNode(graph, from))
+    .filter((exit) => exit !== to && !isPushed(graph, exit))
+    .map((exit) => getTurnAngle(graph, from, exit))
+    .find((angle) => Math.abs(angle) <= MAX_STRAIGHT_ANGLE);
+  if (straightAngle === undefined) return undefined;
+  return getTurnAngle(graph, from, to) < straightAngle ? 'keep-left' : 'keep-right';
+}
+
 /** Returns true if a bike can be ridden out of the roundabout at the end of `directedSegment`. */
 export function hasRoundaboutExit(graph: StreetGraph, directedSegment: number): boolean {
   return listExits(graph, getEndNode(graph, directedSegment)).some(

@@ -112,6 +112,18 @@ describe('turns', () => {
     ).toEqual(expected);
   });
 
+  it('names the side of a jog from a street onto the path beside it', () => {
+    expect(
+      listInstructions([
+        { path: '0,0 0,100', name: 'Mill Lane' },
+        { path: '0,100 0,300', name: 'Mill Lane' },
+        { path: '0,100 -8,100', wayKind: 'path' },
+        { path: '-8,100 -8,0', wayKind: 'path' },
+        { path: '-8,100 -8,300', wayKind: 'path' },
+      ]),
+    ).toEqual(['Keep left onto the path']);
+  });
+
   it('keeps three turns that are 20 m apart', () => {
     expect(
       listInstructions([

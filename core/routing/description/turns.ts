@@ -3,7 +3,7 @@ import { getPointAtOffset, type MeasuredPolyline } from '../../geo/polyline.ts';
 import { getStreetName, getWayKind, isRoundabout } from '../../graph/segments.ts';
 import type { StreetGraph } from '../../graph/street-graph.ts';
 import type { Maneuver } from '../route.ts';
-import { classifyAngle, classifyJunction, hasRoundaboutExit } from './junctions.ts';
+import { classifyAngle, classifyJog, classifyJunction, hasRoundaboutExit } from './junctions.ts';
 import type { RouteSection } from './route-path.ts';
 
 /** To a rider, turns that are closer together than this are one junction. */
@@ -115,6 +115,13 @@ function mergeTurns(
   const netTurn = { sectionIndex, exitSectionIndex, maneuver };
   if (maneuver !== 'continue') return [netTurn];
   if (group.length === 2 && after.startM - before.endM > MAX_JOG_M) return group;
+
+  const keepSide = classifyJog(
+    graph,
+    before.directedSegment,
+    sections[sectionIndex].directedSegment,
+  );
+  if (keepSide) return [{ ...netTurn, maneuver: keepSide }];
 
   const nextName = getStreetName(graph, after.segment);
   return nextName && nextName !== getStreetName(graph, before.segment) ? [netTurn] : [];
