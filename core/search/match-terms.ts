@@ -41,9 +41,9 @@ export function matchTerms(
     if (kind && PLACE_KINDS[index.placeKinds[placeIndex]] !== kind) continue;
     const importance = index.placeImportances[placeIndex] / FRACTION_SCALE;
     let score = textScores.totals[placeIndex] + importance;
+    if (near && score >= minScore)
+      score -= computeDistancePenalty(near, getPlacePoint(index, placeIndex));
     if (score < minScore) continue;
-
-    if (near) score -= computeDistancePenalty(near, getPlacePoint(index, placeIndex));
     bestMatches.push({ placeIndex, score }, score);
     if (bestMatches.length > MAX_MATCH_COUNT) minScore = bestMatches.pop()?.score ?? minScore;
   }

@@ -3,7 +3,7 @@ import type { TokenRange } from './token-ranges.ts';
 
 /** By the values of `TOKEN_ROLES`. */
 const ROLE_FACTORS = [0.55, 0.8, 0.85, 1];
-const TYPO_FACTOR = 0.7;
+const TYPO_FACTOR = 0.5;
 const PREFIX_WEIGHT = 0.6;
 const WHOLE_WORD_WEIGHT = 0.4;
 const WHOLE_NAME_WEIGHT = 0.3;

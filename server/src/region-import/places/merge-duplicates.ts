@@ -30,11 +30,13 @@ function simplifyStationName(name: string, city = ''): string {
 
 function mergeRecords(duplicates: PlaceRecord[]): PlaceRecord {
   const [best] = orderBy(duplicates, ['importance', ({ name }) => name.length], ['desc', 'asc']);
-  const otherStations = duplicates.filter((each) => each !== best && each.kind === 'station');
-  const names = duplicates.flatMap(({ name, aliases = [] }) => [name, ...aliases]);
+  // A café that is named after a station must not give the station its category.
+  const sameKindRecords = duplicates.filter(({ kind }) => kind === best.kind);
+  const extraLineCount = best.kind === 'station' ? sameKindRecords.length - 1 : 0;
+  const names = sameKindRecords.flatMap(({ name, aliases = [] }) => [name, ...aliases]);
   return {
     ...best,
-    importance: Math.min(best.importance + INTERCHANGE_BONUS * otherStations.length, 1),
+    importance: Math.min(best.importance + INTERCHANGE_BONUS * extraLineCount, 1),
     aliases: uniq(names).filter((name) => name !== best.name),
   };
 }
