@@ -3,6 +3,13 @@ import { getButton, planRouteTo } from './support/plan-route.ts';
 import { presetSimulator } from './support/simulator.ts';
 import { expect, test } from './support/test.ts';
 
+async function dragSheetUp(page) {
+  await page.getByText(/^Arrive /).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 100, { steps: 5 });
+  await page.mouse.up();
+}
+
 test('a new guest sees distance, time, score and both charts for Safe, Fast and Flat', async ({
   page,
 }) => {
@@ -13,7 +20,7 @@ test('a new guest sees distance, time, score and both charts for Safe, Fast and 
   }
 
   await planRouteTo(page, 'Bulevardi');
-  await getButton(page, 'Details').click();
+  await dragSheetUp(page);
 
   for (const mode of ['Safe', 'Fast', 'Flat']) {
     const tab = page.getByRole('tab', { name: new RegExp(`^${mode}, \\d+ min`) });

@@ -17,7 +17,7 @@ const STALE_TIME_MS = 5 * millisecondsInMinute;
 /** What the requests of all modes share. Without `departAt`, the rider leaves now. */
 export type RouteQuery = Omit<RouteRequest, 'mode'>;
 
-export interface RoutePlan {
+interface RoutePlan {
   request: RouteRequest;
   route: Route;
 }

@@ -3,7 +3,7 @@ import type { SavedPlaceKind } from '../../store/places/places.ts';
 import type { IconName } from '../ui/Icon.tsx';
 
 export const PLACE_ICONS: Record<PlaceKind, IconName> = {
-  street: 'material:road-variant',
+  street: 'trail-sign-outline',
   address: 'location-outline',
   station: 'train-outline',
   park: 'leaf-outline',

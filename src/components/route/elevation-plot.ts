@@ -7,7 +7,7 @@ const MIN_RANGE_M = 20;
 /** Keeps the line clear of the labels at the top and bottom of the plot. */
 const VERTICAL_MARGIN = 20;
 
-export interface ElevationPlot {
+interface ElevationPlot {
   lengthM: number;
   minElevationM: number;
   maxElevationM: number;

@@ -9,11 +9,12 @@ import { StopPin } from './StopPin.tsx';
 /** Above the pins of hazards and points of interest. */
 export const WAYPOINT_Z_INDEX = 5;
 
-export function createOriginMarker(position: LatLng): MapMarker {
+/** An origin away from the rider is a pin, so that it is not mistaken for the rider's position. */
+export function createOriginMarker(position: LatLng, isAtRider = true): MapMarker {
   return {
-    id: 'origin',
+    id: isAtRider ? 'rider' : 'origin',
     position,
-    view: <PositionDot />,
+    view: isAtRider ? <PositionDot /> : <MapPin color={MARKER_COLORS.position} icon="bicycle" />,
     accessibilityLabel: i18n.t('planner.waypoints.origin'),
     zIndex: WAYPOINT_Z_INDEX,
   };

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../common/useConfirmation.ts';
-import { useRuntime } from '../common/useRuntime.ts';
+import { useSettingsPrompt } from '../common/useSettingsPrompt.ts';
 import { useLocationPermission } from './useLocationPermission.ts';
 
 /**
@@ -10,22 +9,15 @@ import { useLocationPermission } from './useLocationPermission.ts';
  */
 export function useEnableLocation(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const { services } = useRuntime();
   const { canLocate, request } = useLocationPermission();
-  const requestConfirmation = useConfirmation();
+  const showSettingsPrompt = useSettingsPrompt();
 
   return async () => {
     if (canLocate) return true;
     const status = await request();
     if (status === 'granted' || status === 'approximate') return true;
 
-    const shouldOpenSettings = await requestConfirmation({
-      title: t('map.location.offTitle'),
-      message: t('map.location.offMessage'),
-      confirmLabel: t('actions.openSettings'),
-      cancelLabel: t('actions.notNow'),
-    });
-    if (shouldOpenSettings) await services.openSystemSettings();
+    await showSettingsPrompt(t('map.location.offTitle'), t('map.location.offMessage'));
     return false;
   };
 }

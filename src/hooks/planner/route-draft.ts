@@ -11,11 +11,11 @@ import type { NamedPlace } from '../../store/places/places.ts';
 
 export const CURRENT_LOCATION = 'current-location';
 
-export type Waypoint = NamedPlace | typeof CURRENT_LOCATION;
+type Waypoint = NamedPlace | typeof CURRENT_LOCATION;
 export type Endpoint = 'origin' | 'destination';
 export type WaypointRole = Endpoint | 'stop';
 
-export interface Avoidance extends AvoidedStretch {
+interface Avoidance extends AvoidedStretch {
   name: string;
 }
 

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../theme/metrics.ts';
+import type { MapPadding } from '../../services/map/map-adapter.ts';
+import { sizes, spacing } from '../../theme/metrics.ts';
 import { useBackButton } from '../common/useBackButton.ts';
 
 export const SHEET_HANDLE_HEIGHT = 18;
@@ -21,8 +22,8 @@ export interface PlannerLayout {
   setIsExpanded: (isExpanded: boolean) => void;
   /** The sheet's collapsed and expanded heights. */
   snapPoints: [number, number];
-  /** The parts of the map under the endpoints and the sheet. */
-  mapPadding: { top: number; bottom: number };
+  /** The parts of the map under the endpoints, the back button and the sheet. */
+  mapPadding: Partial<MapPadding>;
   measurePart: (part: Part, event: LayoutChangeEvent) => void;
 }
 
@@ -31,17 +32,19 @@ export function usePlannerLayout(canExpand: boolean): PlannerLayout {
   const topInset = useSafeAreaInsets().top;
   const windowHeight = useWindowDimensions().height;
   const [heights, setHeights] = useState({ ...INITIAL_HEIGHTS, container: windowHeight });
-  const [isExpansionRequested, setIsExpanded] = useState(false);
-  const isExpanded = canExpand && isExpansionRequested;
+  // Set while the sheet is expanded, because a change of its snap points could collapse it.
+  const [frozenOverviewHeight, setFrozenOverviewHeight] = useState<number>();
+  const isExpanded = canExpand && frozenOverviewHeight !== undefined;
+  const overviewHeight = isExpanded ? frozenOverviewHeight : heights.overview;
+  const setIsExpanded = (shouldExpand: boolean): void =>
+    setFrozenOverviewHeight(shouldExpand ? overviewHeight : undefined);
   useBackButton(isExpanded, () => setIsExpanded(false));
 
   const availableHeight = heights.container - topInset;
   const expandedHeight = Math.round(availableHeight * EXPANDED_HEIGHT_FRACTION);
+  const maxCollapsedHeight = availableHeight * MAX_COLLAPSED_HEIGHT_FRACTION;
   const collapsedHeight = Math.round(
-    Math.min(
-      SHEET_HANDLE_HEIGHT + heights.overview,
-      availableHeight * MAX_COLLAPSED_HEIGHT_FRACTION,
-    ),
+    Math.min(SHEET_HANDLE_HEIGHT + overviewHeight, maxCollapsedHeight),
   );
 
   function measurePart(part: Part, { nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -54,7 +57,7 @@ export function usePlannerLayout(canExpand: boolean): PlannerLayout {
     setIsExpanded,
     snapPoints: [collapsedHeight, expandedHeight],
     mapPadding: isExpanded
-      ? { top: topInset, bottom: expandedHeight }
+      ? { top: topInset, bottom: expandedHeight, left: sizes.touchTarget }
       : { top: topInset + spacing.sm + heights.endpoints, bottom: collapsedHeight },
     measurePart,
   };

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '../../components/feedback/show-toast.ts';
 import { getTimeOfDay, setTimeOfDay } from '../../utils/time-of-day.ts';
-import { useConfirmation } from '../common/useConfirmation.ts';
 import { useCurrentTime } from '../common/useCurrentTime.ts';
 import { useRuntime } from '../common/useRuntime.ts';
 import { useSettings, useUpdateSettings } from '../common/useSettings.ts';
+import { useSettingsPrompt } from '../common/useSettingsPrompt.ts';
 
 const DEFAULT_TIME_OF_DAY = '07:30';
 
@@ -25,7 +25,7 @@ export function useDailyWeatherSetting(): DailyWeatherSetting {
   const { services } = useRuntime();
   const { weatherNotifyTime } = useSettings();
   const updateSettings = useUpdateSettings();
-  const requestConfirmation = useConfirmation();
+  const showSettingsPrompt = useSettingsPrompt();
   const currentTime = useCurrentTime();
 
   const permission = useQuery({
@@ -35,20 +35,15 @@ export function useDailyWeatherSetting(): DailyWeatherSetting {
     staleTime: 0,
   });
 
-  const openSystemSettings = (): void => void services.openSystemSettings().catch(showErrorToast);
-
   async function enableNotification(): Promise<void> {
     if (await services.notifier.registerDevice()) {
       await permission.refetch();
       return updateSettings({ weatherNotifyTime: DEFAULT_TIME_OF_DAY });
     }
-    const isConfirmed = await requestConfirmation({
-      title: t('settings.dailyWeather.deniedTitle'),
-      message: t('settings.dailyWeather.deniedMessage'),
-      confirmLabel: t('actions.openSettings'),
-      cancelLabel: t('actions.notNow'),
-    });
-    if (isConfirmed) openSystemSettings();
+    await showSettingsPrompt(
+      t('settings.dailyWeather.deniedTitle'),
+      t('settings.dailyWeather.deniedMessage'),
+    );
   }
 
   const enabling = useMutation({ mutationFn: enableNotification, onError: showErrorToast });
@@ -59,6 +54,6 @@ export function useDailyWeatherSetting(): DailyWeatherSetting {
     setEnabled: (isEnabled) =>
       isEnabled ? enabling.mutate() : updateSettings({ weatherNotifyTime: null }),
     setTime: (time) => updateSettings({ weatherNotifyTime: getTimeOfDay(time) }),
-    openSystemSettings,
+    openSystemSettings: () => void services.openSystemSettings().catch(showErrorToast),
   };
 }

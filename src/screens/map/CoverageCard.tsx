@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { containsPoint } from '../../../core/geo/bounding-box.ts';
+import { intersectsBoundingBox } from '../../../core/geo/bounding-box.ts';
 import { useRegions } from '../../api/regions/useRegions.ts';
 import { AppText } from '../../components/ui/AppText.tsx';
 import { Card } from '../../components/ui/Card.tsx';
@@ -22,10 +22,7 @@ interface Props {
 export function CoverageCard({ viewport, onMoveCamera }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { data: regions } = useRegions();
-  const isCityInView = regions?.some(
-    ({ bbox, center }) =>
-      containsPoint(bbox, viewport.center) || containsPoint(viewport.bbox, center),
-  );
+  const isCityInView = regions?.some(({ bbox }) => intersectsBoundingBox(bbox, viewport.bbox));
 
   if (!regions || isCityInView) return null;
   return (

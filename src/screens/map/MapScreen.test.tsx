@@ -16,6 +16,8 @@ function renderWithoutLocation() {
 const waitForCenter = (center) =>
   waitFor(() => expect(getMapProps().camera.center).toEqual(center));
 
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+
 describe('position', () => {
   it('moves to the rider’s latest position when Locate is pressed', async () => {
     const { services } = await renderApp();
@@ -128,9 +130,6 @@ describe('a dropped pin', () => {
 
     await pressButton('Close');
 
-    // The test renderer puts the dialog beside the modal sheet, where it counts as hidden.
-    expect(
-      screen.getByText('Discard this name?', { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Discard this name?')).toBeOnTheScreen();
   });
 });

@@ -39,7 +39,7 @@ export function OnboardingActions({ onboarding }: Props): ReactElement {
             label={t('onboarding.theme.label')}
             options={THEMES}
             value={settings.theme}
-            getLabel={(theme) => t(`onboarding.theme.options.${theme}`)}
+            getLabel={(theme) => t(`settings.themes.${theme}`)}
             onChange={(theme) => updateSettings({ theme })}
           />
           <Button label={t('actions.continue')} onPress={goForward} />

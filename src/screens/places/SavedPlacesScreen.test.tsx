@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { pickPlace, pressButton } from '../../../test/planning-actions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
@@ -12,6 +12,8 @@ async function renderWithPlace(fields) {
   act(() => void runtime.store.dispatch(savePlace({ ...fields, place })));
   return () => runtime.store.getState().places.saved;
 }
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 
 describe('SavedPlacesScreen', () => {
   it('changes the address of Work', async () => {
@@ -37,8 +39,8 @@ describe('SavedPlacesScreen', () => {
     const listSavedPlaces = await renderWithPlace({ kind: 'home' });
 
     await pressButton('Remove Home');
-    await pressButton('Remove');
+    await fireEventAsync.press(screen.getByText('Remove'));
 
-    await waitFor(() => expect(listSavedPlaces()).toEqual([]));
+    expect(listSavedPlaces()).toEqual([]);
   });
 });

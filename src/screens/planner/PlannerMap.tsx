@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { computeBoundingBox } from '../../../core/geo/bounding-box.ts';
-import type { LatLng } from '../../../core/geo/lat-lng.ts';
+import { toLatLng, type LatLng } from '../../../core/geo/lat-lng.ts';
 import { getPointAtOffset, measurePolyline, slicePolyline } from '../../../core/geo/polyline.ts';
 import type { Route } from '../../../core/routing/route.ts';
 import { CityMap } from '../../components/map/CityMap.tsx';
@@ -24,8 +24,12 @@ import { useScheme } from '../../theme/usePalette.ts';
 
 const HIGHLIGHT_LINE_WIDTH = 15;
 
+/** Shows enough around one endpoint to pick the other on the map. */
+const SINGLE_POINT_ZOOM = 14;
+
 interface Props extends MapEvents {
   endpoints: ResolvedEndpoints;
+  startsAtRider: boolean;
   stops: readonly LatLng[];
   route?: Route;
   /** Drawn in grey under `route`. */
@@ -37,6 +41,7 @@ interface Props extends MapEvents {
 
 export function PlannerMap({
   endpoints: { origin, destination },
+  startsAtRider,
   stops,
   route,
   fastRoute,
@@ -45,53 +50,55 @@ export function PlannerMap({
   ...mapProps
 }: Props): ReactElement | null {
   const scheme = useScheme();
-  const polyline = route && measurePolyline(route.polyline);
-  const fastPoints = fastRoute && route?.mode !== 'fast' ? fastRoute.polyline : [];
-  const highlightedPoints =
-    polyline &&
-    highlightedRange &&
-    slicePolyline(polyline, highlightedRange.startM, highlightedRange.endM);
-  const fittedPoints = highlightedPoints ?? [
-    ...compact([origin, destination]),
-    ...stops,
-    ...(route?.polyline ?? []),
-    ...fastPoints,
-  ];
-
-  const markers = compact([
-    origin && createOriginMarker(origin),
-    ...createStopMarkers(stops),
-    destination && createDestinationMarker(destination),
-    polyline && cursorM !== undefined && createCursorMarker(getPointAtOffset(polyline, cursorM)),
-  ]);
+  const fittedPoints =
+    route && highlightedRange
+      ? sliceRoute(route, highlightedRange)
+      : [
+          ...compact([origin, destination]),
+          ...stops,
+          ...compact([route, fastRoute]).flatMap(({ polyline }) => polyline),
+        ];
 
   if (fittedPoints.length === 0) return null;
   return (
     <CityMap
       {...mapProps}
-      camera={{ bounds: computeBoundingBox(fittedPoints) }}
-      lines={route && createLines(route, fastPoints, highlightedPoints ?? [], scheme)}
-      markers={markers}
+      camera={
+        fittedPoints.length === 1
+          ? { center: toLatLng(fittedPoints[0]), zoom: SINGLE_POINT_ZOOM }
+          : { bounds: computeBoundingBox(fittedPoints) }
+      }
+      lines={route && createLines(route, fastRoute, highlightedRange, scheme)}
+      markers={compact([
+        origin && createOriginMarker(origin, startsAtRider),
+        ...createStopMarkers(stops),
+        destination && createDestinationMarker(destination),
+        route && cursorM !== undefined && createCursorMarker(route, cursorM),
+      ])}
     />
   );
 }
 
+function sliceRoute({ polyline }: Route, { startM, endM }: RouteRange): LatLng[] {
+  return slicePolyline(measurePolyline(polyline), startM, endM);
+}
+
 function createLines(
   route: Route,
-  fastPoints: LatLng[],
-  highlightedPoints: LatLng[],
+  fastRoute: Route | undefined,
+  highlightedRange: RouteRange | undefined,
   scheme: ColorScheme,
 ): MapLine[] {
   return [
     {
       id: 'fast-route',
-      points: fastPoints,
+      points: fastRoute?.polyline ?? [],
       color: MAP_PALETTES[scheme].inactiveRoute,
       width: ROUTE_LINE_WIDTH,
     },
     {
       id: 'highlight',
-      points: highlightedPoints,
+      points: highlightedRange ? sliceRoute(route, highlightedRange) : [],
       color: PALETTES[scheme].text,
       width: HIGHLIGHT_LINE_WIDTH,
     },
@@ -99,10 +106,10 @@ function createLines(
   ];
 }
 
-function createCursorMarker(position: LatLng): MapMarker {
+function createCursorMarker({ polyline }: Route, cursorM: number): MapMarker {
   return {
     id: 'elevation-cursor',
-    position,
+    position: getPointAtOffset(measurePolyline(polyline), cursorM),
     view: <MapPin color={MARKER_COLORS.poi} icon="bicycle" size={28} />,
     accessibilityLabel: i18n.t('planner.elevation.cursor'),
     zIndex: WAYPOINT_Z_INDEX + 1,

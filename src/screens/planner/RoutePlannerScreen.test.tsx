@@ -14,6 +14,7 @@ let routes;
 let requests;
 
 beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   server = createInMemoryServer();
   ({ routes, requests } = server.planning.fakeRouter);
 });

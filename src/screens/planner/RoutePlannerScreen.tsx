@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/ui/IconButton.tsx';
 import type { PlannerOverlay } from '../../hooks/planner/planner-overlay.ts';
+import { CURRENT_LOCATION } from '../../hooks/planner/route-draft.ts';
 import { usePlanner } from '../../hooks/planner/usePlanner.ts';
 import { usePlannerLayout } from '../../hooks/planner/usePlannerLayout.ts';
 import { usePlanProblem } from '../../hooks/planner/usePlanProblem.ts';
@@ -36,6 +37,7 @@ export function RoutePlannerScreen({ route: { params } }: Props): ReactElement {
       <View style={styles.fill} onLayout={(event) => layout.measurePart('container', event)}>
         <PlannerMap
           endpoints={planner.endpoints}
+          startsAtRider={planner.draft.origin === CURRENT_LOCATION}
           stops={planner.draft.stops}
           route={route}
           fastRoute={route && planner.plans.routesByMode.fast}

@@ -18,6 +18,8 @@ function createRefusingServer(code, isRefused, routeFields) {
   return server;
 }
 
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+
 describe('a Planner without a route', () => {
   it('offers to allow unpaved ways when no paved route exists', async () => {
     const server = createRefusingServer('NO_PAVED_ROUTE', ({ avoidUnpaved }) => avoidUnpaved);

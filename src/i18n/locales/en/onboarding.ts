@@ -15,7 +15,6 @@ export const onboarding = {
     title: 'Pick your look',
     message: 'Navigation is always dark. You can change the rest later in Settings.',
     label: 'Theme',
-    options: { light: 'Light', dark: 'Dark', system: 'System' },
   },
   account: {
     title: 'Look out for each other',

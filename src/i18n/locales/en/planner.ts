@@ -93,7 +93,6 @@ export const planner = {
     title: 'Route options',
     departure: 'Departure time',
     now: 'Now',
-    dayAndTime: '{{day}} {{time}}',
     leaveNow: 'Leave now instead',
     bike: 'Your bike',
     bikeTypes: { city: 'City bike', ebike: 'E-bike', cargo: 'Cargo bike' },

@@ -1,7 +1,7 @@
 export const search = {
   title: 'Search',
   clearText: 'Clear search',
-  hint: 'Search for a street, an address or a place.',
+  hint: 'Type a street, an address or a place.',
   results: 'Search results',
   approximate: 'Approximate position',
   approximateIn: 'Approximate position · {{area}}',

@@ -18,7 +18,10 @@ interface Props {
   highlight: RouteHighlight;
 }
 
-export function DirectionRow({ step, highlight }: Props): ReactElement {
+export function DirectionRow({
+  step,
+  highlight: { isHighlighted, toggleRange },
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { units } = useSettings();
   const palette = usePalette();
@@ -28,8 +31,8 @@ export function DirectionRow({ step, highlight }: Props): ReactElement {
   return (
     <Touchable
       accessibilityHint={t('planner.stretches.showHint')}
-      onPress={() => highlight.toggleRange(range)}
-      style={[styles.row, highlight.isHighlighted(range) && styles.highlighted]}
+      onPress={() => toggleRange(range)}
+      style={[styles.row, isHighlighted(range) && styles.highlighted]}
     >
       <ManeuverIcon maneuver={step.maneuver} size={22} color={palette.primary} />
       <AppText style={styles.instruction}>{describeStep(step)}</AppText>

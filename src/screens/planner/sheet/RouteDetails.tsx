@@ -8,15 +8,14 @@ import type { HardStretch, Route } from '../../../../core/routing/route.ts';
 import { Notice } from '../../../components/feedback/Notice.tsx';
 import { AppText } from '../../../components/ui/AppText.tsx';
 import { SwitchRow } from '../../../components/ui/SwitchRow.tsx';
-import { useSettings } from '../../../hooks/common/useSettings.ts';
 import type { Planner } from '../../../hooks/planner/usePlanner.ts';
 import type { RouteHighlight } from '../../../hooks/planner/useRouteHighlight.ts';
 import { spacing } from '../../../theme/metrics.ts';
 import { getHardStretchName } from '../wording/describe-hard-stretch.ts';
-import { listRouteNotes } from '../wording/list-route-notes.ts';
 import { ElevationSection } from './ElevationSection.tsx';
 import { HardStretchCard } from './HardStretchCard.tsx';
 import { RiskChart } from './RiskChart.tsx';
+import { RouteNotes } from './RouteNotes.tsx';
 
 interface Props {
   planner: Planner;
@@ -26,7 +25,6 @@ interface Props {
 
 export function RouteDetails({ planner, route, highlight }: Props): ReactElement {
   const { t } = useTranslation();
-  const { units } = useSettings();
   const { draft, dispatch, plans } = planner;
 
   function avoidStretch(stretch: HardStretch): void {
@@ -39,9 +37,7 @@ export function RouteDetails({ planner, route, highlight }: Props): ReactElement
     <View style={styles.details}>
       <RiskChart riskBandsM={route.riskBandsM} />
       <View style={styles.cards}>
-        {listRouteNotes(route, units).map((note) => (
-          <Notice key={note.icon} {...note} />
-        ))}
+        <RouteNotes route={route} />
         {draft.avoidances.map((avoidance, index) => (
           <Notice
             key={index}

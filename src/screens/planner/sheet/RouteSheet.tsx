@@ -4,6 +4,8 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Route, RouteStep } from '../../../../core/routing/route.ts';
 import { useSheetAppearance } from '../../../components/ui/useSheetAppearance.ts';
@@ -36,6 +38,17 @@ export function RouteSheet({ planner, route, problem, highlight, layout }: Props
   const appearance = useSheetAppearance();
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const { isExpanded, setIsExpanded } = layout;
+  const animatedIndex = useSharedValue(0);
+
+  // The sheet's `onChange` misses a drag that ends exactly on a snap point.
+  useAnimatedReaction(
+    () => animatedIndex.get(),
+    (index, previousIndex) => {
+      if (index !== previousIndex && Number.isInteger(index)) {
+        scheduleOnRN(setIsExpanded, index === 1);
+      }
+    },
+  );
 
   useEffect(() => {
     if (!isExpanded) listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -83,7 +96,7 @@ export function RouteSheet({ planner, route, problem, highlight, layout }: Props
       enableContentPanningGesture={route !== undefined}
       activeOffsetY={[-spacing.sm, spacing.sm]}
       handleStyle={styles.handle}
-      onChange={(index) => setIsExpanded(index === 1)}
+      animatedIndex={animatedIndex}
     >
       <BottomSheetFlatList
         ref={listRef}

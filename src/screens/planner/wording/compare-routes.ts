@@ -10,7 +10,7 @@ const MIN_CLIMB_GAIN_M = 2;
 /** A shorter distance would be shown as zero. */
 const MIN_DISPLAYED_DISTANCE_M = 5;
 
-export interface RouteComparison {
+interface RouteComparison {
   message: string;
   tone: Tone;
 }

@@ -4,7 +4,7 @@ import type { Route } from '../../../../core/routing/route.ts';
 import type { IconName } from '../../../components/ui/Icon.tsx';
 import { i18n } from '../../../i18n/i18n.ts';
 import type { Units } from '../../../store/settings/settings.ts';
-import type { Tone } from '../../../theme/palettes.ts';
+import type { ColorName } from '../../../theme/palettes.ts';
 import { formatDistance } from '../../../utils/format-distance.ts';
 
 /** Less is about the width of the busy roads that a calm route crosses. */
@@ -16,7 +16,7 @@ const MIN_NOTED_PUSH_M = 20;
 interface RouteNote {
   icon: IconName;
   message: string;
-  tone: Tone;
+  color: ColorName;
 }
 
 /** Returns what a rider should know about `route` beyond its figures. */
@@ -30,15 +30,15 @@ export function listRouteNotes(
   if (mode === 'safe' && busyRoadM >= MIN_NOTED_BUSY_ROAD_M) {
     const distance = formatDistance(busyRoadM, units);
     const message = i18n.t('planner.notes.noCalmRoute', { distance });
-    notes.push({ icon: 'car-outline', message, tone: 'warning' });
+    notes.push({ icon: 'car-outline', message, color: 'warning' });
   }
   if (mode === 'safe' && isAfterDusk) {
     const message = i18n.t('planner.notes.litStreets');
-    notes.push({ icon: 'moon-outline', message, tone: 'neutral' });
+    notes.push({ icon: 'moon-outline', message, color: 'textSecondary' });
   }
   if (pushedM >= MIN_NOTED_PUSH_M) {
     const message = i18n.t('planner.notes.push', { distance: formatDistance(pushedM, units) });
-    notes.push({ icon: 'walk-outline', message, tone: 'neutral' });
+    notes.push({ icon: 'walk-outline', message, color: 'textSecondary' });
   }
   return notes;
 }
