@@ -40,7 +40,7 @@ async function restartInAirplaneMode(page: Page): Promise<void> {
   await page.reload();
 }
 
-test('acceptance check 8: a ready pack guides a ride in airplane mode', async ({ page }) => {
+test('a ready pack guides a ride in airplane mode', async ({ page }) => {
   const spokenTexts = await recordSpeech(page);
   await storeSession(page, await createAccount('Offline Olli'));
   await presetSimulator(page, { speedFactor: 0 });
