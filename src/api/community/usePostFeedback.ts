@@ -65,11 +65,8 @@ export function usePostFeedback(post: Post, onError: (error: Error) => void): Po
 }
 
 async function cachePost(queryClient: QueryClient, post: Post): Promise<void> {
-  const postKey = [...ACTIVITY_KEYS.post, post.id];
   // A response that is already on its way would undo the change.
   await queryClient.cancelQueries({ queryKey: ACTIVITY_KEYS.feed });
-  await queryClient.cancelQueries({ queryKey: postKey });
-  queryClient.setQueryData(postKey, post);
   queryClient.setQueryData(
     ACTIVITY_KEYS.feed,
     mapPages<Post>((posts) => posts.map((each) => (each.id === post.id ? post : each))),

@@ -17,7 +17,7 @@ interface ContentMenuState {
   runAction: (action: ContentAction) => Promise<void>;
 }
 
-export function useContentMenu(content: Content, onRemoved?: () => void): ContentMenuState {
+export function useContentMenu(content: Content): ContentMenuState {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { mutate } = useContentAction(content);
@@ -38,18 +38,13 @@ export function useContentMenu(content: Content, onRemoved?: () => void): Conten
 
   async function runAction(action: ContentAction): Promise<void> {
     setIsOpen(false);
-    const isRemoval = action !== 'flag';
-    if (
-      isRemoval &&
-      !(await requestConfirmation({ ...confirmations[action], isDestructive: true }))
-    )
-      return;
+    const isConfirmed =
+      action === 'flag' ||
+      (await requestConfirmation({ ...confirmations[action], isDestructive: true }));
+    if (!isConfirmed) return;
 
     mutate(action, {
-      onSuccess: () => {
-        showToast(t(`community.menu.done.${action}`));
-        if (isRemoval) onRemoved?.();
-      },
+      onSuccess: () => showToast(t(`community.menu.done.${action}`)),
       onError: showErrorToast,
     });
   }

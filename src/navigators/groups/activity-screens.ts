@@ -1,6 +1,6 @@
 import { useCurrentUser } from '../../hooks/account/useCurrentUser.ts';
 import { HeatmapScreen } from '../../screens/community/city/HeatmapScreen.tsx';
-import { PostScreen } from '../../screens/community/feed/PostScreen.tsx';
+import { CommentsScreen } from '../../screens/community/feed/CommentsScreen.tsx';
 import { ModerationScreen } from '../../screens/moderation/ModerationScreen.tsx';
 import { BlockedRidersScreen } from '../../screens/profile/BlockedRidersScreen.tsx';
 import { DeleteAccountScreen } from '../../screens/profile/DeleteAccountScreen.tsx';
@@ -14,7 +14,7 @@ const useIsModerator = (): boolean => useCurrentUser()?.role === 'moderator';
 export const activityScreens = {
   TripSummary: TripSummaryScreen,
   TripDetail: TripDetailScreen,
-  Post: PostScreen,
+  Comments: CommentsScreen,
   Heatmap: HeatmapScreen,
   DeleteAccount: DeleteAccountScreen,
   Neighbourhood: { screen: NeighbourhoodScreen, if: useIsSignedIn },

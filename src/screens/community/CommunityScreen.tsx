@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -14,9 +15,12 @@ import { Leaderboard } from './leaderboard/Leaderboard.tsx';
 const SECTIONS = ['feed', 'leaderboard', 'city'] as const;
 type Section = (typeof SECTIONS)[number];
 
-export function CommunityScreen(): ReactElement {
+type Props = StaticScreenProps<{ section: Section } | undefined>;
+
+export function CommunityScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
-  const [section, setSection] = useState<Section>('feed');
+  const navigation = useNavigation();
+  const section = route.params?.section ?? 'feed';
 
   return (
     <Screen isTab title={t('tabs.Community')} isScrollable={false}>
@@ -26,7 +30,7 @@ export function CommunityScreen(): ReactElement {
           options={SECTIONS}
           value={section}
           getLabel={(option) => t(`community.sections.${option}`)}
-          onChange={setSection}
+          onChange={(option) => navigation.dispatch(CommonActions.setParams({ section: option }))}
         />
       </View>
       <SectionContent section={section} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -15,20 +16,34 @@ interface Props {
 
 export function ShareButton({ trip, style }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useCurrentUser();
   const requireSignIn = useRequireSignIn();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      <Button
-        label={t(trip.shared ? 'trips.share.done' : 'trips.share.action')}
-        icon={trip.shared ? 'checkmark' : 'share-outline'}
-        variant={trip.shared ? 'neutral' : 'primary'}
-        isDisabled={trip.shared}
-        onPress={() => requireSignIn(() => setIsSheetOpen(true))}
-        style={style}
-      />
+      {trip.shared ? (
+        <Button
+          label={t('trips.share.openFeed')}
+          icon="people-outline"
+          onPress={() =>
+            navigation.navigate(
+              'Tabs',
+              { screen: 'Community', params: { section: 'feed' } },
+              { pop: true },
+            )
+          }
+          style={style}
+        />
+      ) : (
+        <Button
+          label={t('trips.share.action')}
+          icon="share-outline"
+          onPress={() => requireSignIn(() => setIsSheetOpen(true))}
+          style={style}
+        />
+      )}
       {isSheetOpen && user && (
         <ShareSheet
           tripId={trip.id}

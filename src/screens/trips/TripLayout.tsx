@@ -76,6 +76,7 @@ const useStyles = defineStyles((palette) => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: palette.background,
+    boxShadow: `0 -1px 0 ${palette.border}`,
     overflow: 'hidden',
   },
   content: { gap: spacing.md, padding: spacing.lg },

@@ -23,7 +23,7 @@ export class CityRepository {
          SELECT id, display_name, distance_m, rank() OVER (ORDER BY distance_m DESC),
            row_number() OVER (ORDER BY distance_m DESC, id)
          FROM users, LATERAL (
-           SELECT coalesce(sum(counted_distance_m), 0)::float8 AS distance_m FROM trips
+           SELECT round(coalesce(sum(counted_distance_m), 0), -2)::float8 AS distance_m FROM trips
            WHERE user_id = users.id AND started_at >= $3 AND started_at < $4
          ) totals
          WHERE neighbourhood_id = $2

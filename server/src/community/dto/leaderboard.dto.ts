@@ -15,6 +15,8 @@ export class LeaderboardQueryDto {
 export class LeaderboardEntryDto {
   userId!: string;
   displayName!: string;
+
+  /** Rounded to 100 m, like the distance of a shared ride. */
   distanceM!: number;
 
   /** Equal distances share a rank. Null for a rider without a ride in the period. */

@@ -9,7 +9,6 @@ export const community = {
     signedOutMessage: 'Sign in to see shared rides, cheer them on and post your own.',
   },
   post: {
-    title: 'Shared ride',
     removedTitle: 'Post removed',
     removedAction: 'Back to the feed',
     hiddenRoute: 'Route hidden for privacy',
@@ -21,6 +20,7 @@ export const community = {
     reaction: '{{emoji}} reaction, {{count}}',
   },
   comments: {
+    title: 'Comments',
     empty: 'No comments yet. Say something kind.',
     label: 'Add a comment',
     send: 'Send comment',

@@ -44,7 +44,7 @@ export const trips = {
   shareGpxHint: 'The whole track, start and end included',
   share: {
     action: 'Share to feed',
-    done: 'Shared',
+    openFeed: 'Open feed',
     promise: 'The start and end of a shared ride stay hidden.',
     preview: 'This is all that other riders will see.',
     unsent: 'You can share this ride once it has synced.',

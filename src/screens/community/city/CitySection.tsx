@@ -25,6 +25,7 @@ export function CitySection(): ReactElement {
       refreshControl={<RefreshControl {...refreshProps} />}
       contentContainerStyle={styles.content}
     >
+      {/* A stale list of regions needs no notice beside the dashboard's own. */}
       {query.data ? (
         <RegionChoice regions={query.data} />
       ) : (

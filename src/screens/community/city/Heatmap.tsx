@@ -7,8 +7,8 @@ import type { HeatmapStreet } from '../../../api/community/community-queries.ts'
 import { Notice } from '../../../components/feedback/Notice.tsx';
 import { CityMap } from '../../../components/map/CityMap.tsx';
 import { AppText } from '../../../components/ui/AppText.tsx';
+import { MARKER_COLORS } from '../../../theme/map-palettes.ts';
 import { radii } from '../../../theme/metrics.ts';
-import { usePalette } from '../../../theme/usePalette.ts';
 
 interface Props {
   /** Most ridden first. */
@@ -18,7 +18,6 @@ interface Props {
 
 export function Heatmap({ streets, isInteractive }: Props): ReactElement {
   const { t } = useTranslation();
-  const color = usePalette().primary;
   if (streets.length === 0)
     return (
       <Notice icon="eye-off-outline" tone="neutral" message={t('community.city.heatmapEmpty')} />
@@ -30,9 +29,9 @@ export function Heatmap({ streets, isInteractive }: Props): ReactElement {
     return {
       id: `heatmap-${index}`,
       points: polyline,
-      color,
-      width: 1.5 + 4.5 * intensity,
-      opacity: 0.4 + 0.6 * intensity,
+      color: MARKER_COLORS.position,
+      width: 2 + 4 * intensity,
+      opacity: 0.5 + 0.5 * intensity,
     };
   });
 

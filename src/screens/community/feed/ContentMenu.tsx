@@ -13,14 +13,13 @@ import { spacing } from '../../../theme/metrics.ts';
 
 interface Props {
   content: Content;
-  onRemoved?: () => void;
 }
 
 /** Offers Delete on the rider's own post or comment, and Flag and Block on anyone else's. */
-export function ContentMenu({ content, onRemoved }: Props): ReactElement {
+export function ContentMenu({ content }: Props): ReactElement {
   const { t } = useTranslation();
   const isOwn = useCurrentUser()?.id === content.authorId;
-  const { kind, isOpen, setIsOpen, runAction } = useContentMenu(content, onRemoved);
+  const { kind, isOpen, setIsOpen, runAction } = useContentMenu(content);
   const name = content.authorName;
 
   return (

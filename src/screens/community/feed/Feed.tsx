@@ -17,12 +17,7 @@ export function Feed(): ReactElement {
     <QueryList
       query={query}
       items={listItems(query.data)}
-      renderItem={(post) => (
-        <PostCard
-          post={post}
-          onOpenComments={() => navigation.navigate('Post', { postId: post.id })}
-        />
-      )}
+      renderItem={(post) => <PostCard post={post} />}
       itemHeight={340}
       empty={
         <StatusPanel

@@ -14,16 +14,16 @@ import { useCommentThread } from '../../../hooks/community/useCommentThread.ts';
 import type { User } from '../../../store/session/session-slice.ts';
 import { CommentCard } from './CommentCard.tsx';
 import { CommentComposer } from './CommentComposer.tsx';
-import { PostCard } from './PostCard.tsx';
+import { PostHeader } from './PostHeader.tsx';
 
-export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
+export function CommentsScreen({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { postId } = route.params;
 
   return (
     <Screen
-      title={t('community.post.title')}
+      title={t('community.comments.title')}
       isScrollable={!user}
       footer={<CommentComposer postId={postId} />}
     >
@@ -64,7 +64,7 @@ function CommentThread({ postId, user }: { postId: string; user: User }): ReactE
       items={comments}
       renderItem={(comment) => <CommentCard comment={comment} />}
       itemHeight={96}
-      header={post && <PostCard post={post} onRemoved={navigation.goBack} />}
+      header={post && <PostHeader post={post} />}
       empty={
         <AppText color="textSecondary" isCentered>
           {t('community.comments.empty')}
