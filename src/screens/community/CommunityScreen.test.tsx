@@ -8,6 +8,9 @@ import { renderApp } from '../../../test/render-app.tsx';
 import { createInMemoryServer } from '../../../test/server/in-memory-server.ts';
 import type { Post } from '../../api/community/community-queries.ts';
 
+// A list renders its batches on a timer, which must not fire outside `act`.
+jest.useFakeTimers();
+
 const route = { name: 'Tabs', params: { screen: 'Community' } } as const;
 const user = { id: 'own-id' };
 

@@ -4,6 +4,9 @@ import { range } from 'es-toolkit';
 import { pressButton } from '../../../test/planning-actions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 
+// A list renders its batches on a timer, which must not fire outside `act`.
+jest.useFakeTimers();
+
 const route = { name: 'Tabs', params: { screen: 'Profile' } } as const;
 
 async function submitName(name: string) {

@@ -7,6 +7,9 @@ import { renderApp } from '../../../test/render-app.tsx';
 import { createInMemoryServer } from '../../../test/server/in-memory-server.ts';
 import type { Trip } from '../../api/trips/trip.ts';
 
+// A list renders its batches on a timer, which must not fire outside `act`.
+jest.useFakeTimers();
+
 const TRIPS_TAB = { name: 'Tabs', params: { screen: 'Trips' } } as const;
 
 async function renderTrip(name: 'TripSummary' | 'TripDetail', fields?: Partial<Trip>) {
@@ -109,8 +112,6 @@ describe('Trip summary', () => {
 });
 
 describe('Trip detail', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('moves the rider to the scrubbed time', async () => {
     const { trip } = await renderTrip('TripDetail');
 
@@ -122,7 +123,6 @@ describe('Trip detail', () => {
   it('replays at the chosen speed', async () => {
     const { trip } = await renderTrip('TripDetail');
     await pressButton('Replay speed: 30 times');
-    jest.useFakeTimers();
 
     fireEvent.press(screen.getByRole('button', { name: 'Play replay' }));
     act(() => jest.advanceTimersByTime(1000));
