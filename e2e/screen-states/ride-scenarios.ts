@@ -51,6 +51,8 @@ export const rideScenarios: ScreenScenarios = {
     await checkState('ride-interrupted', getButton(page, 'Resume ride'));
 
     await getButton(page, 'Resume ride').click();
+    await checkState('ride-approaching', page.getByText('Head to the route'));
+
     await rideToDestination(page);
     await checkState('ride-arrived', getButton(page, 'Finish'));
   },
@@ -68,7 +70,7 @@ export const rideScenarios: ScreenScenarios = {
 
     await setSimulator(page, { noiseM: 0 });
     await rideUntilVisible(page, page.getByText('11 mph'));
-    await checkState('ride-recording', page.getByText('Keep Calmlane open'));
+    await checkState('ride-recording', page.getByText('Recording works only while'));
 
     await setSimulator(page, { noiseM: 40 });
     await checkState('ride-weak-signal', page.getByText('Weak GPS signal'));

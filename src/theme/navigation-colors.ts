@@ -5,7 +5,7 @@ export const NAVIGATION_COLORS = {
   banner: PALETTES.light.primary,
   bannerFooter: '#08554B',
   onBanner: PALETTES.light.onPrimary,
-  travelledRoute: '#5A6866',
+  travelledRoute: '#4A6F68',
 } as const;
 
 /** The calm colour is brighter here, so that the route stands out on the dark map. */

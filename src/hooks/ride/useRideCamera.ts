@@ -46,12 +46,15 @@ export function useRideCamera(): RideCamera {
   };
 }
 
-/** Before the first fix, the camera waits at the start of the route. */
+/** Before the first accurate fix, the camera waits where the ride is likely to start. */
 export function createFollowCamera(
-  { pose, plan }: Partial<ActiveRide>,
+  { pose, plan, firstPosition }: Partial<ActiveRide>,
   revision: number,
 ): MapCamera | undefined {
-  const target = pose ?? (plan && getStartPose(plan.route));
+  const startPose = plan
+    ? getStartPose(plan.route)
+    : firstPosition && { position: firstPosition, heading: 0 };
+  const target = pose ?? startPose;
   return target && { ...FOLLOW_VIEW, center: target.position, heading: target.heading, revision };
 }
 

@@ -15,13 +15,15 @@ export function useRideLines(): MapLine[] {
   const progressM = useActiveRide(
     ({ progress }) => Math.round((progress?.progressM ?? 0) / PROGRESS_STEP_M) * PROGRESS_STEP_M,
   );
-  const track = useActiveRide((ride) => (ride.plan ? undefined : ride.track));
+  const freeRide = useActiveRide((ride) => (ride.plan ? undefined : ride));
   const rideAwayFromRoute = useActiveRide((ride) =>
     ride.progress?.status === 'approaching' || ride.progress?.status === 'off-route'
       ? ride
       : undefined,
   );
-  if (!route) return [createTrackLine(track ?? [])];
+  if (!route) {
+    return freeRide?.pose ? [createTrackLine([...freeRide.track, freeRide.pose.position])] : [];
+  }
 
   const lines = createProgressLines(
     measurePolyline(route.polyline),

@@ -43,4 +43,7 @@ export function RideControls({ onReport, onOpenOptions }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ column: { gap: spacing.sm, pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  // Above a hazard card on a small phone, the last button moves to a second column.
+  column: { flexWrap: 'wrap-reverse', gap: spacing.sm, pointerEvents: 'box-none' },
+});

@@ -70,6 +70,7 @@ const useStyles = defineStyles((palette) => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: palette.surface,
+    boxShadow: `0 -1px 0 ${palette.border}`,
   },
   figures: { flex: 1 },
   figure: { fontVariant: ['tabular-nums'] },

@@ -31,17 +31,25 @@ export function RideMap({ camera, footerHeight }: Props): ReactElement | null {
   const [height, setHeight] = useState(useWindowDimensions().height);
   const pose = useActiveRide((ride) => ride.pose);
   const plan = useActiveRide((ride) => ride.plan);
+  const firstPosition = useActiveRide((ride) => ride.firstPosition);
   const lines = useRideLines();
   const hazardMarkers = useRideHazardMarkers();
 
   const { detachedCamera } = camera;
-  const mapCamera = detachedCamera ?? createFollowCamera({ pose, plan }, camera.revision);
+  const mapCamera =
+    detachedCamera ?? createFollowCamera({ pose, plan, firstPosition }, camera.revision);
   if (!mapCamera) return null;
 
   // The camera centres on the unpadded part of the map, so top padding moves the rider down.
-  const followPadding = { top: Math.max(height - footerHeight - 2 * RIDER_CLEARANCE, 0) };
-  const overviewPadding = { top: insets.top + BANNER_CLEARANCE, right: CONTROLS_CLEARANCE };
-  const padding = 'bounds' in mapCamera ? overviewPadding : followPadding;
+  const followPadding = {
+    top: Math.max(height - footerHeight - 2 * RIDER_CLEARANCE, 0),
+    bottom: footerHeight,
+  };
+  const overviewPadding = {
+    top: insets.top + BANNER_CLEARANCE,
+    right: CONTROLS_CLEARANCE,
+    bottom: footerHeight + CONTROLS_CLEARANCE,
+  };
 
   const waypointMarkers = plan
     ? [
@@ -64,7 +72,7 @@ export function RideMap({ camera, footerHeight }: Props): ReactElement | null {
     >
       <CityMap
         camera={mapCamera}
-        padding={{ ...padding, bottom: footerHeight }}
+        padding={'bounds' in mapCamera ? overviewPadding : followPadding}
         lines={lines}
         markers={[...hazardMarkers, ...waypointMarkers, ...riderMarkers]}
         onPan={camera.detach}

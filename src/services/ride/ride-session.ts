@@ -1,4 +1,4 @@
-import { toLatLng } from '../../../core/geo/lat-lng.ts';
+import { toLatLng, type LatLng } from '../../../core/geo/lat-lng.ts';
 import { updateMotion, type Motion } from '../../../core/guidance/motion.ts';
 import type { RiderPose } from '../../../core/guidance/route-progress.ts';
 import type { LocationFix } from '../../../core/track/location-fix.ts';
@@ -33,6 +33,7 @@ export class RideSession {
   private recorder = new TrackRecorder();
   private readonly voice: VoiceQueue;
   private readonly follower?: RouteFollower;
+  private firstPosition?: LatLng;
   private isStopped = false;
 
   constructor(
@@ -63,6 +64,10 @@ export class RideSession {
 
   /** Returns undefined for a fix that is inaccurate or out of order. */
   handleFix(fix: LocationFix): RideUpdate | undefined {
+    if (!this.firstPosition) {
+      this.firstPosition = toLatLng(fix);
+      this.publishState();
+    }
     const gapMs = fix.t - (this.motion?.fix.t ?? 0);
     if (fix.accuracyM > MAX_ACCURACY_M || gapMs <= 0) return undefined;
     // The system can open with a cached fix from somewhere else, which is no part of this ride.
@@ -122,6 +127,7 @@ export class RideSession {
         track,
         progress: follower?.getProgress(),
         rerouteStatus: follower?.rerouteStatus,
+        firstPosition: this.firstPosition,
         pose: motion && this.getPose(motion),
         fixTime: motion?.fix.t,
         speedMps: motion?.speedMps ?? 0,

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import type { RiderPose, RouteProgress } from '../../../core/guidance/route-progress.ts';
 import type { TrackMeasures } from '../../../core/track/measure-track.ts';
 import type { TrackPoint } from '../../../core/track/track-point.ts';
@@ -14,6 +15,8 @@ export interface ActiveRide {
   plan?: RidePlan;
   progress?: RouteProgress;
   rerouteStatus?: RerouteStatus;
+  /** The position of the first fix, however inaccurate. */
+  firstPosition?: LatLng;
   /** Absent until the first accurate fix, as is `fixTime`. */
   pose?: RiderPose;
   fixTime?: number;

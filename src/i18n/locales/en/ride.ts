@@ -22,8 +22,8 @@ export const ride = {
     exit: 'Exit {{exitNumber}} · {{way}}',
     stop: 'your stop',
     maneuver: '{{distance}}, {{instruction}}',
-    locating: { title: 'Finding you…', message: 'This is quickest under open sky' },
-    recording: { title: 'Recording', message: 'You’ll be warned of hazards ahead' },
+    locating: { title: 'Finding you…', message: 'Waiting for a GPS signal' },
+    recording: { title: 'Recording', message: 'Hazard alerts are on' },
     approaching: { title: 'Head to the route', message: '{{distance}} away' },
     'wrong-direction': { title: 'Turn around', message: 'The route is behind you' },
     'off-route': { title: 'Off route' },
@@ -43,7 +43,7 @@ export const ride = {
   },
   notices: {
     weakSignal: 'Weak GPS signal',
-    foregroundOnly: 'Keep Calmlane open. Recording pauses when you leave it or lock the screen.',
+    foregroundOnly: 'Recording works only while Calmlane is on screen',
   },
   controls: {
     mute: 'Mute voice',
