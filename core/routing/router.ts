@@ -17,6 +17,9 @@ import { measureLegs, type Leg } from './search/traversal.ts';
 
 const MAX_COOL_DISTANCE_RATIO = 1.25;
 
+/** A computation that pauses after each leg's search, when the router is free for another. */
+type Pausable<Result> = Generator<void, Result>;
+
 /** Plans routes on one graph. It holds working memory, so create one per graph and keep it. */
 export class Router {
   readonly graph: StreetGraph;
@@ -33,11 +36,19 @@ export class Router {
    * once per array, so pass the same array until they change.
    */
   planRoute(request: RouteRequest, hazards: readonly RoutingHazard[] = []): Route {
+    return runToCompletion(this.startPlanning(request, hazards));
+  }
+
+  /** Like `planRoute`, for a caller that has other work to run between the searches. */
+  *startPlanning(request: RouteRequest, hazards: readonly RoutingHazard[]): Pausable<Route> {
     const conditions = this.getConditions(request, hazards);
     const legs =
       request.mode === 'cool'
-        ? this.findShadiestLegs(request, conditions)
-        : this.findCheapestLegs(request, new CostModel(this.graph, request.mode, conditions));
+        ? yield* this.searchShadiestLegs(request, conditions)
+        : yield* this.searchCheapestLegs(
+            request,
+            new CostModel(this.graph, request.mode, conditions),
+          );
     return describeRoute(this.graph, request.mode, legs, conditions);
   }
 
@@ -54,15 +65,22 @@ export class Router {
 
   /** Returns the path that minimises `model` from each waypoint of `request` to the next. */
   findCheapestLegs(request: RouteRequest, model: CostModel): Leg[] {
-    const legs = this.searchLegs(request, model);
+    return runToCompletion(this.searchCheapestLegs(request, model));
+  }
+
+  private *searchCheapestLegs(request: RouteRequest, model: CostModel): Pausable<Leg[]> {
+    const legs = yield* this.searchLegs(request, model);
     if (legs) return legs;
-    if (request.avoidUnpaved && this.searchLegs({ ...request, avoidUnpaved: false }, model)) {
+    if (
+      request.avoidUnpaved &&
+      (yield* this.searchLegs({ ...request, avoidUnpaved: false }, model))
+    ) {
       throw new RoutingError('NO_PAVED_ROUTE', 'Every route includes an unpaved segment');
     }
     throw new RoutingError('NO_ROUTE', 'No legal route connects the waypoints');
   }
 
-  private searchLegs(request: RouteRequest, model: CostModel): Leg[] | undefined {
+  private *searchLegs(request: RouteRequest, model: CostModel): Pausable<Leg[] | undefined> {
     const exclusions = new Exclusions(this.graph, request);
     const waypoints = snapWaypoints(this.graph, request, exclusions);
     const legs: Leg[] = [];
@@ -71,23 +89,29 @@ export class Router {
       const leg = new LegSearch(this.graph, this.labels, query).findLeg();
       if (!leg) return undefined;
       legs.push(leg);
+      yield;
     }
     return legs;
   }
 
-  private findShadiestLegs(request: RouteRequest, conditions: RideConditions): Leg[] {
-    const findLegs = (mode: RouteMode, sunWeight?: number): Leg[] =>
-      this.findCheapestLegs(request, new CostModel(this.graph, mode, conditions, sunWeight));
-    const fastLegs = findLegs('fast');
+  private *searchShadiestLegs(request: RouteRequest, conditions: RideConditions): Pausable<Leg[]> {
+    const searchMode = (mode: RouteMode, sunWeight?: number): Pausable<Leg[]> =>
+      this.searchCheapestLegs(request, new CostModel(this.graph, mode, conditions, sunWeight));
+    const fastLegs = yield* searchMode('fast');
     if (!this.graph.metadata.hasTreeCover) return fastLegs;
 
-    const [fast, ...candidates] = [
-      fastLegs,
-      ...SUN_WEIGHTS.map((sunWeight) => findLegs('cool', sunWeight)),
-    ].map((legs) => ({ legs, ...measureLegs(this.graph, legs) }));
+    const paths = [fastLegs];
+    for (const sunWeight of SUN_WEIGHTS) paths.push(yield* searchMode('cool', sunWeight));
+    const [fast, ...candidates] = paths.map((legs) => ({ legs, ...measureLegs(this.graph, legs) }));
     const maxDistanceM = Math.round(fast.lengthM) * MAX_COOL_DISTANCE_RATIO;
     return candidates
       .filter(({ lengthM }) => Math.round(lengthM) <= maxDistanceM)
       .reduce((best, each) => (each.shadedShare > best.shadedShare ? each : best), fast).legs;
   }
+}
+
+function runToCompletion<Result>(computation: Pausable<Result>): Result {
+  let step = computation.next();
+  while (!step.done) step = computation.next();
+  return step.value;
 }

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { setUpTestServer } from '../test/test-server.ts';
@@ -21,6 +22,26 @@ describe('error responses', () => {
     const response = await server.request.post('/v1/routes').send({ mode: 'x'.repeat(200_000) });
 
     expect(response.body).toMatchObject({ statusCode: 413, code: 'PAYLOAD_TOO_LARGE' });
+  });
+});
+
+describe('request bodies', () => {
+  it('are refused with thousands of properties in one object', async () => {
+    const extra = Object.fromEntries(range(5000).map((index) => [`key${index}`, 0]));
+
+    const response = await server.request
+      .post('/v1/auth/codes')
+      .send({ email: 'rider@example.com', extra });
+
+    expect(response.body).toMatchObject({ statusCode: 413, code: 'PAYLOAD_TOO_LARGE' });
+  });
+});
+
+describe('a rider’s own data', () => {
+  it('may not be stored by an HTTP cache', async () => {
+    const response = await (await server.createRider()).request.get('/v1/me');
+
+    expect(response.headers['cache-control']).toBe('no-store');
   });
 });
 

@@ -5,6 +5,7 @@ import compression from 'compression';
 import helmet from 'helmet';
 
 import { ApiErrorFilter } from './common/api-error.filter.ts';
+import { disableCaching } from './common/disable-caching.ts';
 import { RequestValidationPipe } from './common/validation-pipe.ts';
 
 const BODY_LIMIT = '100kb';
@@ -21,6 +22,7 @@ export async function createApplication(
     ...options,
   });
   app.use(helmet());
+  app.use(disableCaching);
   // The fastest level: a route takes less than half the time to compress, for slightly more bytes.
   app.use(compression({ level: 1 }));
   app.useBodyParser('json', {

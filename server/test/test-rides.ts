@@ -20,8 +20,11 @@ export function createRiders(server: TestServer, count: number): Promise<TestRid
 }
 
 /** Returns a ride across the sample region, whose middle lies outside any hidden zone. */
-export function createSampleTrack(server: TestServer, timing?: TrackTiming): TrackPoint[] {
-  const { polyline } = server.app.get(RoutesService).planRoute({
+export async function createSampleTrack(
+  server: TestServer,
+  timing?: TrackTiming,
+): Promise<TrackPoint[]> {
+  const { polyline } = await server.app.get(RoutesService).planRoute({
     origin: { lat: 60.1648, lng: 24.9385 },
     destination: { lat: 60.1785, lng: 24.9505 },
     mode: 'safe',

@@ -3,6 +3,8 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+import { normalizeEmail } from '../../../core/accounts/sign-in.ts';
+
 export interface ReceivedMessage {
   to: string;
   subject: string;
@@ -40,7 +42,7 @@ export class MailServer {
   }
 
   findLatestMessage(to: string): ReceivedMessage | undefined {
-    return this.messages.get(to.trim().toLowerCase());
+    return this.messages.get(normalizeEmail(to));
   }
 
   close(): Promise<void> {

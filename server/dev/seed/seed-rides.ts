@@ -38,7 +38,7 @@ const ITINERARIES: { mode: RouteMode; waypoints: LatLng[] }[] = [
 /** Rides real routes of the sample region on each of the last days, then fills the feed. */
 export async function seedRides(app: INestApplicationContext): Promise<void> {
   const riderIds = await prepareRiders(app);
-  const routes = planRoutes(app);
+  const routes = await Promise.all(planRoutes(app));
 
   const trips: TripDto[] = [];
   for (const daysAgo of rangeRight(DAY_COUNT)) {
@@ -77,7 +77,7 @@ async function prepareRiders(app: INestApplicationContext): Promise<string[]> {
   );
 }
 
-function planRoutes(app: INestApplicationContext): Route[] {
+function planRoutes(app: INestApplicationContext): Promise<Route>[] {
   return ITINERARIES.map(({ mode, waypoints }) =>
     app.get(RoutesService).planRoute({
       origin: waypoints[0],

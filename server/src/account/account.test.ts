@@ -1,8 +1,10 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
+import { reportHazard } from '../../test/test-hazards.ts';
 import { addComment, createResource, createRiders, shareTrip } from '../../test/test-rides.ts';
-import { setUpTestServer } from '../../test/test-server.ts';
+import { setUpTestServer, type TestRider } from '../../test/test-server.ts';
 import { UsersRepository } from '../users/users.repository.ts';
+import { AccountService } from './account.service.ts';
 
 const server = setUpTestServer();
 
@@ -61,6 +63,14 @@ describe('PATCH /v1/me', () => {
     expect(response.body.displayName).toBe('New Name');
   });
 
+  it('stores a name on one line', async () => {
+    const rider = await server.createRider();
+
+    const response = await rider.request.patch('/v1/me').send({ displayName: 'New\n\n Name' });
+
+    expect(response.body.displayName).toBe('New Name');
+  });
+
   it('ignores role, plan and XP', async () => {
     const rider = await server.createRider();
 
@@ -74,6 +84,7 @@ describe('PATCH /v1/me', () => {
   it.each([
     ['a name of two characters', { displayName: 'Al ' }, 'VALIDATION_FAILED'],
     ['a name of 31 characters', { displayName: 'a'.repeat(31) }, 'VALIDATION_FAILED'],
+    ['an invisible name', { displayName: '\u3164\u200b\u2800' }, 'VALIDATION_FAILED'],
     ['an unknown neighbourhood', { neighbourhoodId: 'atlantis' }, 'NEIGHBOURHOOD_NOT_FOUND'],
   ])('refuses %s', async (_, changes, expectedCode) => {
     const rider = await server.createRider();
@@ -164,5 +175,39 @@ describe('DELETE /v1/me', () => {
     await rider.request.delete('/v1/me');
 
     expect(await findHazard(ownHazard.id)).toMatchObject({ note: 'Outside my house' });
+  });
+});
+
+describe('a vote during an account deletion', () => {
+  /** Sends the vote after the deletion's first lock, and continues once the vote waits for it. */
+  async function voteDuringDeletion(voter: TestRider, hazardId: string, deletedUserId: string) {
+    const { pendingStatus } = await server.database.runTransaction(async () => {
+      await server.app.get(UsersRepository).lockUser(deletedUserId);
+      const request = voter.request.put(`/v1/hazards/${hazardId}/vote`).send({ vote: 'confirm' });
+      const vote = { pendingStatus: request.then(({ status }) => status) };
+      await expect.poll(listBlockedQueries, { timeout: 10_000 }).toHaveLength(1);
+      await server.app.get(AccountService).deleteAccount(deletedUserId);
+      return vote;
+    });
+    return pendingStatus;
+  }
+
+  const listBlockedQueries = () =>
+    server.database.query(
+      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
+    );
+
+  it('does not deadlock with the deletion of the reporter', async () => {
+    const [reporter, voter] = await createRiders(server, 2);
+    const { id } = await reportHazard(reporter);
+
+    expect(await voteDuringDeletion(voter, id, reporter.id)).toBe(200);
+  });
+
+  it('is refused when the voter is the one deleted', async () => {
+    const [reporter, voter] = await createRiders(server, 2);
+    const { id } = await reportHazard(reporter);
+
+    expect(await voteDuringDeletion(voter, id, voter.id)).toBe(404);
   });
 });

@@ -42,6 +42,12 @@ describe('a code request', () => {
     await requestCode(NEW_EMAIL).expect(204, '');
   });
 
+  it('ignores the invisible marks around a pasted address', async () => {
+    const code = await receiveCode(`\u202a${rider.email}\u202c\u200b`);
+
+    await signIn(code).expect(201);
+  });
+
   it.each(['', 'rider', 'a@example.com, b@example.com', '"a\nb"@example.com'])(
     'is refused for the address %j',
     async (email) => {

@@ -1,5 +1,6 @@
 import { Option, program } from 'commander';
 
+import { normalizeEmail } from '../../../core/accounts/sign-in.ts';
 import { UsersRepository } from '../users/users.repository.ts';
 import { runProgram } from './run-program.ts';
 import { runWithDatabase } from './run-with-database.ts';
@@ -25,7 +26,7 @@ export async function runAccountCommand<Field extends string, Value extends stri
     .showHelpAfterError()
     .parse()
     .opts<{ email: string } & Record<Field, Value>>();
-  const email = options.email.trim().toLowerCase();
+  const email = normalizeEmail(options.email);
 
   await runProgram(() =>
     runWithDatabase(async (database) => {

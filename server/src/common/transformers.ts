@@ -1,5 +1,7 @@
 import { Transform } from 'class-transformer';
 
+import { normalizeLine, normalizeText } from './normalize-text.ts';
+
 /** Converts a non-blank string to a number and leaves any other value for the validator. */
 export function parseNumber(value: unknown): unknown {
   return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
@@ -7,5 +9,10 @@ export function parseNumber(value: unknown): unknown {
 
 export const ParseNumber = (): PropertyDecorator => Transform(({ value }) => parseNumber(value));
 
-export const TrimText = (): PropertyDecorator =>
-  Transform(({ value }) => (typeof value === 'string' ? value.normalize().trim() : value));
+/** Applies `transform` to a string and leaves any other value for the validator. */
+export const TransformString = (transform: (text: string) => unknown): PropertyDecorator =>
+  Transform(({ value }) => (typeof value === 'string' ? transform(value) : value));
+
+export const TrimText = (): PropertyDecorator => TransformString(normalizeText);
+
+export const TrimLine = (): PropertyDecorator => TransformString(normalizeLine);

@@ -147,6 +147,7 @@ describe('comments', () => {
   it.each([
     ['a blank comment', ' \n '],
     ['a comment of 501 characters', 'a'.repeat(501)],
+    ['an invisible comment', '\u200b\u3164'],
     ['a comment with a NUL character', 'a\0b'],
   ])('refuses %s', async (_, text) => {
     const response = await reader.request

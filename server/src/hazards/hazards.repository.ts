@@ -38,7 +38,8 @@ export class HazardsRepository {
 
   listFlagged(minFlagCount: number, limit: number): Promise<HazardDto[]> {
     return this.database.query(
-      `SELECT ${COLUMNS_WITHOUT_NOTE}, note FROM hazards WHERE flags >= $1 AND status <> 'expired'
+      `SELECT ${COLUMNS_WITHOUT_NOTE}, note FROM hazards
+       WHERE status = 'hidden' OR (status = 'active' AND flags >= $1)
        ORDER BY status = 'hidden', flags DESC, created_at DESC LIMIT $2`,
       [minFlagCount, limit],
     );
@@ -53,9 +54,13 @@ export class HazardsRepository {
     return count;
   }
 
-  /** Makes the rider's other reports wait for the end of this transaction. */
-  async lockReporter(reporterId: string): Promise<void> {
-    await this.database.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [reporterId]);
+  /** Locks the accounts of a rider and of the hazard's reporter, in the order of their ids. */
+  async lockRiderAndReporter(id: string, userId: string): Promise<void> {
+    await this.database.query(
+      `SELECT FROM users WHERE id IN ($2, (SELECT reporter_id FROM hazards WHERE id = $1))
+       ORDER BY id FOR NO KEY UPDATE`,
+      [id, userId],
+    );
   }
 
   findOwnReport(id: string, reporterId: string): Promise<HazardDto | undefined> {

@@ -45,7 +45,7 @@ export class HazardsService {
   /** A repeated report returns the stored hazard, and does not count towards the limit. */
   reportHazard(id: string, userId: string, report: HazardReportDto): Promise<HazardDto> {
     return this.database.runTransaction(async () => {
-      await this.hazards.lockReporter(userId);
+      await this.users.lockUser(userId);
       const storedHazard = await this.hazards.findOwnReport(id, userId);
       if (storedHazard) return storedHazard;
 
@@ -62,7 +62,7 @@ export class HazardsService {
 
   /** A vote on a hazard that is no longer active is accepted and changes nothing. */
   voteOnHazard(id: string, userId: string, { vote, at }: HazardVoteDto): Promise<HazardDto> {
-    return this.withLockedHazard(id, async (hazard) => {
+    return this.withLockedFeedback(id, userId, async (hazard) => {
       if (hazard.status !== 'active') return hazard;
       if (hasHazardExpired(hazard, Date.now())) return this.publishHazard(hazard);
 
@@ -75,7 +75,7 @@ export class HazardsService {
   }
 
   flagHazard(id: string, userId: string): Promise<HazardDto> {
-    return this.withLockedHazard(id, async (hazard) => {
+    return this.withLockedFeedback(id, userId, async (hazard) => {
       await this.feedback.insertFlag(id, userId);
       return this.publishHazard(hazard);
     });
@@ -109,6 +109,18 @@ export class HazardsService {
       for (const hazard of await this.hazards.expireUnconfirmedSince(cutoff)) {
         await this.notifyInstances(hazard);
       }
+    });
+  }
+
+  /** Locks the accounts before the hazard, as an account deletion does, to avoid a deadlock. */
+  private withLockedFeedback(
+    id: string,
+    userId: string,
+    operation: (hazard: HazardDto) => Promise<HazardDto>,
+  ): Promise<HazardDto> {
+    return this.database.runTransaction(async () => {
+      await this.hazards.lockRiderAndReporter(id, userId);
+      return this.withLockedHazard(id, operation);
     });
   }
 

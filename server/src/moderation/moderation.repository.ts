@@ -15,29 +15,32 @@ export class ModerationRepository {
 
   listFlaggedPosts(minFlagCount: number, limit: number): Promise<FlaggedItemDto[]> {
     return this.database.query(
-      `SELECT 'post' AS kind, posts.id, count(*)::integer AS flags, is_hidden AS "isHidden",
+      `SELECT 'post' AS kind, posts.id, count(user_id)::integer AS flags, is_hidden AS "isHidden",
          date_trunc('hour', posts.created_at, 'UTC') AS "createdAt", caption AS text,
          display_name AS "authorName"
-       FROM post_flags JOIN posts ON posts.id = post_id JOIN users ON users.id = author_id
-       GROUP BY posts.id, users.id HAVING count(*) >= $1
-       ORDER BY is_hidden, creation_order DESC LIMIT $2`,
+       FROM posts JOIN users ON users.id = author_id LEFT JOIN post_flags ON post_id = posts.id
+       WHERE is_hidden OR user_id IS NOT NULL
+       GROUP BY posts.id, users.id HAVING is_hidden OR count(user_id) >= $1
+       ORDER BY is_hidden, flags DESC, creation_order DESC LIMIT $2`,
       [minFlagCount, limit],
     );
   }
 
   listFlaggedComments(minFlagCount: number, limit: number): Promise<FlaggedItemDto[]> {
     return this.database.query(
-      `SELECT 'comment' AS kind, comments.id, count(*)::integer AS flags,
+      `SELECT 'comment' AS kind, comments.id, count(user_id)::integer AS flags,
          comments.is_hidden AS "isHidden", comments.created_at AS "createdAt", text,
          authors.display_name AS "authorName", post_authors.display_name AS "postAuthorName",
          caption AS "postCaption"
-       FROM comment_flags
-       JOIN comments ON comments.id = comment_id
+       FROM comments
        JOIN users authors ON authors.id = comments.author_id
        JOIN posts ON posts.id = post_id
        JOIN users post_authors ON post_authors.id = posts.author_id
-       GROUP BY comments.id, authors.id, posts.id, post_authors.id HAVING count(*) >= $1
-       ORDER BY comments.is_hidden, comments.creation_order DESC LIMIT $2`,
+       LEFT JOIN comment_flags ON comment_id = comments.id
+       WHERE comments.is_hidden OR user_id IS NOT NULL
+       GROUP BY comments.id, authors.id, posts.id, post_authors.id
+       HAVING comments.is_hidden OR count(user_id) >= $1
+       ORDER BY comments.is_hidden, flags DESC, comments.creation_order DESC LIMIT $2`,
       [minFlagCount, limit],
     );
   }

@@ -68,6 +68,16 @@ describe.each(['hazard', 'post', 'comment'] as const)('a flagged %s', (kind) => 
     expect(await findItem(flaggers[0], listPath, id)).toBeUndefined();
   });
 
+  it('stays restorable when hidden, after its flaggers have deleted their accounts', async () => {
+    const riders = await createRiders(server, 3);
+    const { id } = await createFlaggedItem(kind, riders);
+    await moderateItem(id, 'hide');
+
+    for (const rider of riders) await rider.request.delete('/v1/me');
+
+    expect(await findQueuedItem(id)).toMatchObject({ isHidden: true });
+  });
+
   it('returns for riders when restored', async () => {
     const { id, listPath } = await createFlaggedItem(kind);
     await moderateItem(id, 'hide');

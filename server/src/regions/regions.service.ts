@@ -1,5 +1,6 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
+import { sortBy } from 'es-toolkit';
 
 import { containsPoint } from '../../../core/geo/bounding-box.ts';
 import { measureDistanceM } from '../../../core/geo/distance.ts';
@@ -41,12 +42,16 @@ export class RegionsService implements OnModuleInit, OnModuleDestroy {
     return this.regions;
   }
 
-  /** Of the regions that contain every point, returns the one centred nearest to the first. */
-  findRegionAt(point: LatLng, ...otherPoints: LatLng[]): RegionDto | undefined {
-    return this.regions
-      .filter(({ bbox }) => [point, ...otherPoints].every((each) => containsPoint(bbox, each)))
-      .sort((a, b) => measureDistanceM(a.center, point) - measureDistanceM(b.center, point))
-      .at(0);
+  findRegionAt(point: LatLng): RegionDto | undefined {
+    return this.listRegionsAt([point]).at(0);
+  }
+
+  /** Returns the regions whose box contains every point, by distance from the first point. */
+  listRegionsAt(points: readonly LatLng[]): RegionDto[] {
+    return sortBy(
+      this.regions.filter(({ bbox }) => points.every((point) => containsPoint(bbox, point))),
+      [({ center }) => measureDistanceM(center, points[0])],
+    );
   }
 
   /**

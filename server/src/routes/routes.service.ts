@@ -1,7 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { Injectable } from '@nestjs/common';
 
 import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import { decodeStreetGraph } from '../../../core/graph/graph-format.ts';
+import { findBestProjection } from '../../../core/graph/projection.ts';
 import type { StreetGraph } from '../../../core/graph/street-graph.ts';
 import type { RouteRequest } from '../../../core/routing/route-request.ts';
 import type { Route } from '../../../core/routing/route.ts';
@@ -9,6 +12,8 @@ import { Router } from '../../../core/routing/router.ts';
 import { RoutingError } from '../../../core/routing/routing-error.ts';
 import { RoutingHazardsService } from '../hazards/routing-hazards.service.ts';
 import { RegionsService, type ArtifactGetter } from '../regions/regions.service.ts';
+
+const MAX_STREET_DISTANCE_M = 250;
 
 @Injectable()
 export class RoutesService {
@@ -24,15 +29,31 @@ export class RoutesService {
     );
   }
 
-  planRoute(request: RouteRequest): Route {
+  async planRoute(request: RouteRequest): Promise<Route> {
     const { origin, destination, stops } = request;
-    const region = this.regions.findRegionAt(origin, destination, ...(stops ?? []));
-    if (!region) throw new RoutingError('OUTSIDE_COVERAGE', 'No region contains every waypoint');
-    return this.getRouter(region).planRoute(request, this.hazards.listRoutingHazards());
+    const router = this.findRouter([origin, destination, ...(stops ?? [])]);
+    if (!router) throw new RoutingError('OUTSIDE_COVERAGE', 'No region contains every waypoint');
+
+    const planning = router.startPlanning(request, this.hazards.listRoutingHazards());
+    let step = planning.next();
+    while (!step.done) {
+      // Lets other requests run: Cool with five stops takes 24 searches.
+      await setImmediate();
+      step = planning.next();
+    }
+    return step.value;
   }
 
   findGraphAt(point: LatLng): StreetGraph | undefined {
-    const region = this.regions.findRegionAt(point);
-    return region && this.getRouter(region).graph;
+    return this.findRouter([point])?.graph;
+  }
+
+  /** The boxes of neighbouring cities overlap, so their streets decide between them. */
+  private findRouter(points: readonly LatLng[]): Router | undefined {
+    const routers = this.regions.listRegionsAt(points).map(this.getRouter);
+    if (routers.length <= 1) return routers.at(0);
+    const hasStreets = ({ graph }: Router): boolean =>
+      points.every((point) => findBestProjection(graph, point, MAX_STREET_DISTANCE_M, () => 0));
+    return routers.find(hasStreets) ?? routers[0];
   }
 }

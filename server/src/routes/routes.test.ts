@@ -39,7 +39,9 @@ describe('POST /v1/routes', () => {
   });
 
   it('gives Safe a higher score and a longer time than Fast', async () => {
-    const [safe, fast] = await Promise.all([planRoute(), planRoute({ mode: 'fast' })]);
+    const destination = { lat: 60.1742, lng: 24.9505 };
+    const safe = await planRoute({ destination });
+    const fast = await planRoute({ destination, mode: 'fast' });
     expect(safe.safetyScore).toBeGreaterThan(fast.safetyScore);
     expect(safe.durationS).toBeGreaterThan(fast.durationS);
   });

@@ -17,6 +17,9 @@ import type { TripUploadDto } from './dto/trip-upload.dto.ts';
 import { createHiddenZones, isHiddenPoint, type HiddenZone } from './privacy/hidden-zones.ts';
 import type { NewTrip } from './trips.repository.ts';
 
+/** The work of the analysis grows with the distance, which the point limit does not bound. */
+const MAX_TRIP_DISTANCE_M = 1_000_000;
+
 /** Derives every figure of a trip from its track. */
 @Injectable()
 export class TripBuilderService {
@@ -36,6 +39,10 @@ export class TripBuilderService {
     if (isTooShortForTrip(measures)) {
       const message = 'track must cover at least 200 m and 60 s';
       throw new ApiError(HttpStatus.UNPROCESSABLE_ENTITY, 'TRIP_TOO_SHORT', message);
+    }
+    if (measures.distanceM > MAX_TRIP_DISTANCE_M) {
+      const message = `track must cover no more than ${MAX_TRIP_DISTANCE_M} m`;
+      throw new ApiError(HttpStatus.PAYLOAD_TOO_LARGE, 'TRIP_TOO_LONG', message);
     }
 
     const { streets, ...figures } = await analyzeTrack(track, (point) =>

@@ -10,6 +10,7 @@ import {
   Put,
   Query,
 } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 
 import { CurrentUser } from '../auth/auth.decorators.ts';
 import type { SessionUser } from '../auth/session-user.ts';
@@ -17,8 +18,8 @@ import { DayTotalListDto } from './dto/day-total.dto.ts';
 import { SharedRideDto } from './dto/shared-ride.dto.ts';
 import { TripPageQueryDto, WeekQueryDto } from './dto/trip-query.dto.ts';
 import { TripUploadDto } from './dto/trip-upload.dto.ts';
-import { TrackPointDto, TripDto, TripListDto } from './dto/trip.dto.ts';
-import { ParseTrackPipe } from './parse-track.pipe.ts';
+import { TripDto, TripListDto } from './dto/trip.dto.ts';
+import { TripUploadPipe } from './trip-upload.pipe.ts';
 import { TripsService } from './trips.service.ts';
 
 @Controller('v1/trips')
@@ -62,13 +63,14 @@ export class TripsController {
 
   /** Stores a recorded ride. The server derives every figure from the track. */
   @Put(':id')
+  @ApiBody({ type: TripUploadDto })
   saveTrip(
     @CurrentUser() user: SessionUser,
     @Param('id', ParseUUIDPipe) id: string,
-    @Body() upload: TripUploadDto,
-    @Body('track', ParseTrackPipe) track: TrackPointDto[],
+    // A type that is not a class makes the global validation pipe skip the body.
+    @Body(TripUploadPipe) upload: Readonly<TripUploadDto>,
   ): Promise<TripDto> {
-    return this.trips.saveTrip(user.id, id, { ...upload, track });
+    return this.trips.saveTrip(user.id, id, upload);
   }
 
   @Delete(':id')

@@ -7,7 +7,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createGridTrack } from '../../../core/testing/timed-tracks.ts';
 import { createUpload, shareTrip, uploadTrip } from '../../test/test-rides.ts';
 import { setUpTestServer, type TestRider } from '../../test/test-server.ts';
-import { MAX_TRACK_POINT_COUNT } from './parse-track.pipe.ts';
+import { MAX_TRACK_POINT_COUNT } from './trip-upload.pipe.ts';
 
 const MONDAY_MORNING = Date.parse('2026-05-04T06:00Z');
 
@@ -71,6 +71,12 @@ describe('PUT /v1/trips/{id}', () => {
       { track: Array(MAX_TRACK_POINT_COUNT + 1).fill(point) },
       'TRIP_TOO_LONG',
     ],
+    [
+      'above the distance limit',
+      { track: createGridTrack('0,0 1001000,0', { spacingM: 50_000, startTime: MONDAY_MORNING }) },
+      'TRIP_TOO_LONG',
+    ],
+    ['with bulk data outside its track', { extra: Array(50_000).fill({}) }, 'PAYLOAD_TOO_LARGE'],
     ['without a track', { track: undefined }, 'VALIDATION_FAILED'],
     ['with a null point', { track: [null] }, 'VALIDATION_FAILED'],
     ['with a latitude out of range', { track: [{ ...point, lat: 91 }] }, 'VALIDATION_FAILED'],

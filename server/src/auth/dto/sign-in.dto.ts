@@ -1,4 +1,3 @@
-import { Transform } from 'class-transformer';
 import { IsEmail, IsString, Length } from 'class-validator';
 
 import {
@@ -7,12 +6,12 @@ import {
   SIGN_IN_CODE_LENGTH,
 } from '../../../../core/accounts/sign-in.ts';
 import { TEXT_LIMITS } from '../../../../core/text-limits.ts';
-import { TrimText } from '../../common/transformers.ts';
+import { TransformString, TrimLine } from '../../common/transformers.ts';
 import { UserDto } from '../../users/dto/user.dto.ts';
 
 export class CodeRequestDto {
   /** Case and surrounding spaces are ignored. */
-  @Transform(({ value }) => (typeof value === 'string' ? normalizeEmail(value) : value))
+  @TransformString(normalizeEmail)
   // A quoted local part could hold line breaks or a second address.
   @IsEmail({ blacklisted_chars: '"' })
   email!: string;
@@ -20,7 +19,7 @@ export class CodeRequestDto {
 
 export class SessionRequestDto extends CodeRequestDto {
   /** Characters other than digits are ignored. */
-  @Transform(({ value }) => (typeof value === 'string' ? normalizeSignInCode(value) : value))
+  @TransformString(normalizeSignInCode)
   @Length(SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LENGTH, {
     message: 'code must be a string of $constraint1 digits',
   })
@@ -28,7 +27,7 @@ export class SessionRequestDto extends CodeRequestDto {
 }
 
 export class AccountRequestDto extends SessionRequestDto {
-  @TrimText()
+  @TrimLine()
   @Length(TEXT_LIMITS.displayName.min, TEXT_LIMITS.displayName.max)
   @IsString()
   displayName!: string;

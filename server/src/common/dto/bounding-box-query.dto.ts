@@ -1,9 +1,8 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { Transform } from 'class-transformer';
 import { ValidateBy } from 'class-validator';
 
 import type { BoundingBox } from '../../../../core/geo/bounding-box.ts';
-import { parseNumber } from '../transformers.ts';
+import { parseNumber, TransformString } from '../transformers.ts';
 
 function isBoundingBox(value: unknown): boolean {
   if (!Array.isArray(value) || value.length !== 4 || !value.every(Number.isFinite)) return false;
@@ -16,7 +15,7 @@ function isBoundingBox(value: unknown): boolean {
 export class BoundingBoxQueryDto {
   /** `west,south,east,north` in degrees. */
   @ApiProperty({ type: String })
-  @Transform(({ value }) => (typeof value === 'string' ? value.split(',').map(parseNumber) : value))
+  @TransformString((text) => text.split(',').map(parseNumber))
   @ValidateBy({
     name: 'isBoundingBox',
     validator: {

@@ -3,11 +3,16 @@ import { addDays, formatISO } from 'date-fns';
 
 import { Database } from '../../database/database.ts';
 import type { DayTotalDto } from '../../trips/dto/day-total.dto.ts';
+import { DISTANCE_STEP_M } from '../../trips/privacy/create-shared-ride.ts';
 import type { LeaderboardEntryDto } from '../dto/leaderboard.dto.ts';
 import { HIDDEN_USER_IDS } from '../visibility-sql.ts';
 import type { PeriodRange } from './periods.ts';
 
 const LEADER_COUNT = 50;
+
+// Rounded like a shared ride, because the growth of an exact total is the length of one ride.
+const TOTAL_DISTANCE_M = `${DISTANCE_STEP_M}
+  * round(coalesce(sum(counted_distance_m), 0)::numeric / ${DISTANCE_STEP_M})::float8`;
 
 @Injectable()
 export class CityRepository {
@@ -23,7 +28,7 @@ export class CityRepository {
          SELECT id, display_name, distance_m, rank() OVER (ORDER BY distance_m DESC),
            row_number() OVER (ORDER BY distance_m DESC, id)
          FROM users, LATERAL (
-           SELECT round(coalesce(sum(counted_distance_m), 0), -2)::float8 AS distance_m FROM trips
+           SELECT ${TOTAL_DISTANCE_M} AS distance_m FROM trips
            WHERE user_id = users.id AND started_at >= $3 AND started_at < $4
          ) totals
          WHERE neighbourhood_id = $2
@@ -43,8 +48,7 @@ export class CityRepository {
       `SELECT date, "rideCount", "distanceM"
        FROM unnest($2::date[], $3::timestamptz[], $4::timestamptz[]) AS days (date, starts, ends),
        LATERAL (
-         SELECT count(*)::integer AS "rideCount",
-           coalesce(sum(counted_distance_m), 0)::float8 AS "distanceM"
+         SELECT count(*)::integer AS "rideCount", ${TOTAL_DISTANCE_M} AS "distanceM"
          FROM trips
          WHERE region_id = $1 AND started_at >= starts AND started_at < ends
            AND counted_distance_m > 0

@@ -28,8 +28,8 @@ const getDashboard = async (): Promise<DashboardDto> =>
   (await server.request.get('/v1/regions/helsinki/dashboard')).body;
 const listLeaders = async (rider: TestRider, period = 'week') =>
   (await rider.request.get('/v1/leaderboard').query({ period })).body.items;
-const uploadSampleTrip = (rider: TestRider, startTime?: number) =>
-  uploadTrip(rider, { track: createSampleTrack(server, { startTime }) });
+const uploadSampleTrip = async (rider: TestRider, startTime?: number) =>
+  uploadTrip(rider, { track: await createSampleTrack(server, { startTime }) });
 
 async function createResident(distanceM: number, neighbourhoodId = 'helsinki.kluuvi') {
   const rider = await server.createRider();
@@ -95,6 +95,10 @@ describe('GET /v1/leaderboard', () => {
     expect(await listLeaders(rider, period)).toMatchObject([{ distanceM: expectedDistanceM }]);
   });
 
+  it('gives a distance no more exactly than a shared ride does', async () => {
+    expect(await listLeaders(await createResident(3037))).toMatchObject([{ distanceM: 3000 }]);
+  });
+
   it('appends the rider’s own row after the 50 leaders', async () => {
     await Promise.all(range(52).map(() => createResident(600)));
 
@@ -128,7 +132,7 @@ describe('GET /v1/regions/{id}/dashboard', () => {
 
     expect(await getDashboard()).toMatchObject({
       rideCountToday: 1,
-      distanceThisWeekM: 2 * distanceM,
+      distanceThisWeekM: 2 * 100 * Math.round(distanceM / 100),
     });
   });
 

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -91,5 +92,26 @@ describe('traffic signals', () => {
       nodes,
     });
     expect([forward?.signalCount, backward?.signalCount]).toEqual(expected);
+  });
+
+  it.each([
+    ['a street', STREET, SIGNAL],
+    ['a cycleway', 'highway=cycleway name=Street', 'crossing=traffic_signals'],
+  ])('count once on %s that a junction splits into several segments', (_, tags, signal) => {
+    const { segments } = buildTestNetwork({
+      ways: {
+        '0,0 90,0 100,0 110,0 118,0 300,0': tags,
+        '100,-200 100,-10 100,0 100,200': 'highway=residential name=West',
+        '110,-200 110,0 110,10 110,200': 'highway=residential name=East',
+      },
+      nodes: { '90,0': signal, '118,0': signal, '100,-10': signal, '110,10': signal },
+    });
+
+    const street = segments.filter(({ name }) => name === 'Street');
+
+    expect([
+      sumBy(street, ({ forward }) => forward?.signalCount ?? 0),
+      sumBy(street, ({ backward }) => backward?.signalCount ?? 0),
+    ]).toEqual([1, 1]);
   });
 });

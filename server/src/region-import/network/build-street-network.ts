@@ -10,6 +10,7 @@ import { addTramRisk } from '../risk/tram-risk.ts';
 import { applyGreenery } from '../surroundings/greenery.ts';
 import { applyRoadside } from '../surroundings/roadside.ts';
 import type { Country } from '../tags/country.ts';
+import { Adjacency } from './adjacency.ts';
 import { chainLinks } from './chain-links.ts';
 import { createDraftSegment, type DraftSegment } from './draft-segment.ts';
 import { selectLinks } from './select-links.ts';
@@ -30,13 +31,15 @@ export function buildStreetNetwork(
 ): StreetNetwork {
   let nextNode = extract.coordinates.lats.length;
   const createNode = (): number => nextNode++;
-  const signals = new TrafficSignals(extract);
   const links = trimDeadEnds(selectLinks(splitWays(extract, country, createNode)));
+  const adjacency = new Adjacency(links);
+  const signals = new TrafficSignals(extract, adjacency);
   const crossingNodes = findUnsignalledCrossings(links, extract, country, signals);
   const restrictedWayIds = collectRestrictedWayIds(extract.restrictions);
 
   const segments = chainLinks(
     links,
+    adjacency,
     (node, { way }, { way: nextWay }) =>
       crossingNodes.has(node) ||
       (way !== nextWay && restrictedWayIds.has(way.id) && restrictedWayIds.has(nextWay.id)),

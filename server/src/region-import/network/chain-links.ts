@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { reverseDirection, type Direction } from '../tags/direction.ts';
-import { Adjacency, getDirectionFrom, getEndNode } from './adjacency.ts';
+import { getDirectionFrom, getEndNode, type Adjacency } from './adjacency.ts';
 import type { Link } from './link.ts';
 
 export interface DirectedLink {
@@ -13,8 +13,11 @@ export interface DirectedLink {
 type NodeFilter = (node: number, link: Link, nextLink: Link) => boolean;
 
 /** Groups the links into chains that have no junction and no change of attributes. */
-export function chainLinks(links: Link[], isNodeRequired: NodeFilter): DirectedLink[][] {
-  const adjacency = new Adjacency(links);
+export function chainLinks(
+  links: Link[],
+  adjacency: Adjacency<Link>,
+  isNodeRequired: NodeFilter,
+): DirectedLink[][] {
   const unchainedLinks = new Set(links);
 
   function findSuccessor(current: DirectedLink): DirectedLink | undefined {

@@ -1,5 +1,4 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { Exclude } from 'class-transformer';
 import { IsIn, IsOptional, IsString, IsTimeZone, MaxLength } from 'class-validator';
 
 import { ROUTE_MODES, type RouteMode } from '../../../../core/routing/route-request.ts';
@@ -22,8 +21,7 @@ export class TripUploadDto {
   @IsString()
   timeZone!: string;
 
-  // `ParseTrackPipe` validates the points, which are too many for a class instance each.
+  // `TripUploadPipe` validates the points.
   @ApiProperty({ type: [TrackPointDto] })
-  @Exclude()
   track!: TrackPointDto[];
 }

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { measureDistanceM } from '../../../../core/geo/distance.ts';
+import {
+  measureBearing,
+  measureDistanceM,
+  measureTurnAngle,
+} from '../../../../core/geo/distance.ts';
 import { createGridTrack } from '../../../../core/testing/timed-tracks.ts';
 import type { TrackPoint } from '../../../../core/track/track-point.ts';
 import { createSharedRide } from './create-shared-ride.ts';
@@ -79,6 +83,24 @@ describe('createHiddenZones', () => {
         expect(measureDistanceM(center, track[0])).toBeGreaterThan(39);
       }),
     );
+  });
+
+  it('barely moves a zone when GPS error moves the start', () => {
+    fc.assert(
+      fc.property(fc.uuid(), (zoneSecret) => {
+        const [first, second] = createHiddenZones(createGridTrack('0,0 20,20'), zoneSecret);
+
+        expect(measureDistanceM(first.center, second.center)).toBeLessThan(45);
+      }),
+    );
+  });
+
+  it('does not reveal the offset at one end through the offset at the other', () => {
+    const [startBearing, endBearing] = createHiddenZones(track, 'secret').map(({ center }, index) =>
+      measureBearing(index === 0 ? track[0] : track[track.length - 1], center),
+    );
+
+    expect(Math.abs(measureTurnAngle(startBearing, endBearing))).toBeGreaterThan(10);
   });
 
   it('gives two riders different zones', () => {

@@ -6,7 +6,7 @@ import type { TripDto } from '../dto/trip.dto.ts';
 import { createHiddenZones, isHiddenPoint } from './hidden-zones.ts';
 
 // An exact total, minus the visible length, would measure the way from a zone's edge to the door.
-const DISTANCE_STEP_M = 100;
+export const DISTANCE_STEP_M = 100;
 const DURATION_STEP_S = 60;
 
 type SharedFields = Exclude<keyof SharedRideDto, 'outline'>;

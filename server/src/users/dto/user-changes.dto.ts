@@ -1,11 +1,11 @@
 import { IsOptional, IsString, Length, MaxLength } from 'class-validator';
 
 import { TEXT_LIMITS } from '../../../../core/text-limits.ts';
-import { TrimText } from '../../common/transformers.ts';
+import { TrimLine } from '../../common/transformers.ts';
 
 export class UserChangesDto {
   @IsOptional()
-  @TrimText()
+  @TrimLine()
   @Length(TEXT_LIMITS.displayName.min, TEXT_LIMITS.displayName.max)
   @IsString()
   displayName?: string;
