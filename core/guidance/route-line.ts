@@ -1,3 +1,4 @@
+import { sortBy, uniqBy } from 'es-toolkit';
 import Flatbush from 'flatbush';
 
 import { computeBoundingBox } from '../geo/bounding-box.ts';
@@ -7,6 +8,8 @@ import { getPointAtOffset, measurePolyline, type MeasuredPolyline } from '../geo
 
 /** The direction of the route is taken over this distance, which evens out kerb-sized jogs. */
 const BEARING_SPAN_M = 20;
+/** A finely drawn curve yields one projection for each span of this length. */
+const PROJECTION_SPAN_M = 10;
 
 /** A route's polyline with a spatial index of its segments. */
 export interface RouteLine extends MeasuredPolyline {
@@ -29,12 +32,12 @@ export function createRouteLine(points: readonly LatLng[]): RouteLine {
   return { ...measurePolyline(points), segmentIndex };
 }
 
-/** Projects `point` onto each segment within `radiusM`. */
+/** Projects `point` onto the segments within `radiusM`, nearest first. */
 export function projectOntoLine(line: RouteLine, point: LatLng, radiusM: number): LineProjection[] {
   const ruler = getRuler(point.lat);
   const position = toPosition(point);
 
-  return line.segmentIndex
+  const projections = line.segmentIndex
     .search(...ruler.bufferPoint(position, radiusM))
     .map((index) => {
       const segment = line.points.slice(index, index + 2).map(toPosition);
@@ -45,6 +48,9 @@ export function projectOntoLine(line: RouteLine, point: LatLng, radiusM: number)
       };
     })
     .filter(({ distanceM }) => distanceM <= radiusM);
+  return uniqBy(sortBy(projections, ['distanceM']), ({ offsetM }) =>
+    Math.floor(offsetM / PROJECTION_SPAN_M),
+  );
 }
 
 export function getBearingAtOffset(line: MeasuredPolyline, offsetM: number): number {
