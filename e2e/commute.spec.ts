@@ -21,8 +21,8 @@ test('a commuter saves Work, plans to it with a stop, avoids a stretch and rides
   });
 
   await test.step('add a stop', async () => {
-    await addStop(page, 'Senaatintori');
-    await expect(getButton(page, 'Via Senaatintori')).toBeVisible();
+    await addStop(page, 'Svenska Teatern');
+    await expect(getButton(page, 'Via Svenska Teatern')).toBeVisible();
     await expect(getButton(page, 'Start')).toBeEnabled();
   });
 

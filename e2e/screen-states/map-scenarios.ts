@@ -29,7 +29,7 @@ export const mapScenarios: ScreenScenarios = {
   'Map with a pin, and offline': async ({ page, checkState }) => {
     await openApp(page);
     await checkState('map-ready', page.getByRole('img', { name: 'Your location' }));
-    await longPressMap(page, { x: 90, y: 230 });
+    await longPressMap(page, { x: 90, y: 230 }, getButton(page, 'Route here'));
     await checkState('map-pin', getButton(page, 'Route here'));
     await getButton(page, 'Close').click();
     await setSimulator(page, { isAirplaneMode: true });

@@ -56,7 +56,7 @@ export const plannerScenarios: ScreenScenarios = {
     await getButton(page, 'Show map').click();
 
     await addStop(page, 'Kaisaniemen puisto');
-    await longPressMap(page, { x: 150, y: 230 });
+    await longPressMap(page, { x: 150, y: 230 }, getButton(page, 'Start from here'));
     await checkState('planner-pin', getButton(page, 'Start from here'));
     await getButton(page, 'Stop here on the way').click();
     await checkState('planner-with-stops', page.getByRole('img', { name: 'Stop 2' }));

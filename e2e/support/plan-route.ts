@@ -1,8 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-/** Longer than the browser map's long-press delay. */
-const LONG_PRESS_DURATION_MS = 1000;
-
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
@@ -26,6 +23,14 @@ export async function addStop(page: Page, query: string): Promise<void> {
   await pickPlace(page, query);
 }
 
-export async function longPressMap(page: Page, position: { x: number; y: number }): Promise<void> {
-  await page.getByTestId('map').last().click({ position, delay: LONG_PRESS_DURATION_MS });
+/** Holds the map at `position` until `result` appears, however late the page's timer fires. */
+export async function longPressMap(
+  page: Page,
+  position: { x: number; y: number },
+  result: Locator,
+): Promise<void> {
+  await page.getByTestId('map').last().hover({ position });
+  await page.mouse.down();
+  await expect(result).toBeVisible();
+  await page.mouse.up();
 }
