@@ -2,6 +2,7 @@ import { measureBearing } from '../geo/distance.ts';
 import { getPointAtOffset, measurePolyline, type MeasuredPolyline } from '../geo/polyline.ts';
 import { getSegmentPoints } from './points.ts';
 import type { RiskReason } from './risk-reason.ts';
+import { PUSHED_RISK } from './risk.ts';
 import { createSegmentColumns, toDirectedSegment } from './segments.ts';
 import {
   ACCESS,
@@ -16,7 +17,6 @@ import { WAY_KINDS, type DirectedAttributes, type NetworkSegment } from './stree
 
 /** A bearing is taken over this distance, so that a kink at a junction does not distort it. */
 const BEARING_DISTANCE_M = 12;
-const PUSHED_RISK = 0.15;
 const RISK_TOLERANCE = 1e-9;
 const MAX_UINT8 = 0xff;
 const MAX_UINT16 = 0xffff;

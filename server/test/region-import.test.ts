@@ -51,7 +51,7 @@ describe('an imported region', () => {
     const [{ center }] = regions.listRegions();
 
     expect(regions.findRegionAt(center)?.id).toBe('helsinki');
-    expect(regions.findRegionAt(center, { lat: 52.5, lng: 13.4 })).toBeUndefined();
+    expect(regions.listRegionsAt([center, { lat: 52.5, lng: 13.4 }])).toEqual([]);
   });
 });
 

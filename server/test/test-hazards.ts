@@ -7,6 +7,7 @@ import { onTestFinished } from 'vitest';
 
 import type { HazardVote } from '../../core/hazards/hazard.ts';
 import type { HazardDto } from '../src/hazards/dto/hazard.dto.ts';
+import { createRiders } from './test-rides.ts';
 import type { TestRider, TestServer } from './test-server.ts';
 
 export const WORLD_BOX = '-180,-90,180,90';
@@ -38,7 +39,7 @@ export async function castVotes(
   vote: HazardVote,
   count: number,
 ): Promise<void> {
-  const riders = await Promise.all(Array.from({ length: count }, () => server.createRider()));
+  const riders = await createRiders(server, count);
   await Promise.all(riders.map((rider) => castVote(rider, id, vote)));
 }
 

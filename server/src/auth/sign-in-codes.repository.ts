@@ -17,11 +17,6 @@ interface RequestCounts {
 export class SignInCodesRepository {
   constructor(private readonly database: Database) {}
 
-  /** Makes other transactions that lock `key` wait for the end of this one. */
-  async lockKey(key: string): Promise<void> {
-    await this.database.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
-  }
-
   async countRequests(email: string, ipHash: Buffer, since: Date): Promise<RequestCounts> {
     const [counts] = await this.database.query<RequestCounts>(
       `SELECT count(*) FILTER (WHERE email = $1)::integer AS "addressCount",

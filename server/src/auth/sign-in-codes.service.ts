@@ -36,7 +36,7 @@ export class SignInCodesService {
       throw error;
     }
     await this.database.runTransaction(async () => {
-      await this.repository.lockKey(email);
+      await this.database.lockKey(email);
       await this.repository.activateCode(requestId, email, this.hashCode(email, code));
     });
   }
@@ -75,8 +75,8 @@ export class SignInCodesService {
   /** Counts a request against both limits, and returns its id. */
   private admitRequest(email: string, ipHash: Buffer): Promise<string> {
     return this.database.runTransaction(async () => {
-      await this.repository.lockKey(email);
-      await this.repository.lockKey(ipHash.toString('hex'));
+      await this.database.lockKey(email);
+      await this.database.lockKey(ipHash.toString('hex'));
       const now = new Date();
       const since = subHours(now, LIMIT_WINDOW_HOURS);
       const { addressCount, ipCount } = await this.repository.countRequests(email, ipHash, since);

@@ -1,6 +1,5 @@
 import {
   HttpStatus,
-  PayloadTooLargeException,
   ValidationPipe,
   type ArgumentMetadata,
   type ValidationError,
@@ -45,12 +44,10 @@ function assertBoundedSize(input: unknown): void {
     if (typeof value !== 'object' || value === null) continue;
     const children = Object.values(value);
     if (!Array.isArray(value) && children.length > MAX_PROPERTY_COUNT) {
-      throw new PayloadTooLargeException(
-        `An object has more than ${MAX_PROPERTY_COUNT} properties`,
-      );
+      throw createValidationError(`An object has more than ${MAX_PROPERTY_COUNT} properties`);
     }
     if (values.length + children.length > MAX_VALUE_COUNT) {
-      throw new PayloadTooLargeException(`The input has more than ${MAX_VALUE_COUNT} values`);
+      throw createValidationError(`The input has more than ${MAX_VALUE_COUNT} values`);
     }
     values.push(...children);
   }

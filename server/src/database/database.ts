@@ -68,6 +68,11 @@ export class Database implements OnApplicationShutdown {
     await this.query('SELECT pg_notify($1, $2)', [channel, payload]);
   }
 
+  /** Makes other transactions that lock `key` wait for the end of this one. */
+  async lockKey(key: string): Promise<void> {
+    await this.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
+  }
+
   async checkConnection(): Promise<void> {
     await this.query('SELECT 1');
   }

@@ -1,11 +1,11 @@
-import { tz } from '@date-fns/tz';
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { formatISO, isWithinInterval, parseISO, subHours } from 'date-fns';
+import { isWithinInterval, parseISO, subHours } from 'date-fns';
 
 import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import type { RouteRequest } from '../../../core/routing/route-request.ts';
 import type { SessionUser } from '../auth/session-user.ts';
 import { ApiError } from '../common/api-error.ts';
+import { formatLocalDate } from '../common/format-local-date.ts';
 import { InjectConfig, type ServerConfig } from '../config/server-config.ts';
 import { RegionsService } from '../regions/regions.service.ts';
 import type { EntitlementDto } from './dto/entitlement.dto.ts';
@@ -43,8 +43,7 @@ export class EntitlementsService {
   /** The free period ends at midnight in the time zone of `position`. */
   private isFreeAt(time: Date, position: LatLng): boolean {
     const timeZone = this.regions.findRegionAt(position)?.timeZone ?? 'UTC';
-    const localDate = formatISO(time, { representation: 'date', in: tz(timeZone) });
-    return localDate <= this.config.COOL_FREE_UNTIL;
+    return formatLocalDate(time, timeZone) <= this.config.COOL_FREE_UNTIL;
   }
 
   private async hasStartedWithAccess(request: RouteRequest, user?: SessionUser): Promise<boolean> {

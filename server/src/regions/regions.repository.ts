@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { sumBy } from 'es-toolkit';
 
 import type { Poi } from '../../../core/poi/poi.ts';
 import { Database } from '../database/database.ts';
@@ -29,7 +30,7 @@ export class RegionsRepository {
       'SELECT data FROM region_artifacts WHERE region_id = $1 AND kind = $2 ORDER BY chunk_index',
       [regionId, kind],
     );
-    const bytes = new Uint8Array(chunks.reduce((total, { data }) => total + data.length, 0));
+    const bytes = new Uint8Array(sumBy(chunks, ({ data }) => data.length));
     chunks.forEach(({ data }, index) => bytes.set(data, index * ARTIFACT_CHUNK_BYTES));
     return bytes;
   }
@@ -37,9 +38,7 @@ export class RegionsRepository {
   /** Deletes the region's previous import and notifies every server. Call it in a transaction. */
   async replaceRegion(region: RegionDto): Promise<void> {
     // Concurrent imports of one region commit one after the other.
-    await this.database.query('SELECT pg_advisory_xact_lock(hashtext($1))', [
-      `region:${region.id}`,
-    ]);
+    await this.database.lockKey(`region:${region.id}`);
     await this.database.query('DELETE FROM regions WHERE id = $1', [region.id]);
     await this.database.query(
       `INSERT INTO regions (id, import_id, name, bbox, center, country_code, driving_side,

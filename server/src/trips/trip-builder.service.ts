@@ -1,12 +1,11 @@
-import { TZDate } from '@date-fns/tz';
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { formatISO } from 'date-fns';
 
 import type { MatchedStreet } from '../../../core/graph/match-track.ts';
 import { isTooShortForTrip, measureTrack } from '../../../core/track/measure-track.ts';
 import { filterTrack } from '../../../core/track/track-recorder.ts';
 import { createOutline } from '../../../core/trips/outline.ts';
 import { ApiError } from '../common/api-error.ts';
+import { formatLocalDate } from '../common/format-local-date.ts';
 import type { RiddenStreet } from '../heatmap/heatmap.repository.ts';
 import { RegionsService } from '../regions/regions.service.ts';
 import { RoutesService } from '../routes/routes.service.ts';
@@ -61,7 +60,7 @@ export class TripBuilderService {
       startedAt: new Date(track[0].t),
       endedAt: new Date(track[track.length - 1].t),
       timeZone: upload.timeZone,
-      localDate: formatISO(new TZDate(track[0].t, upload.timeZone), { representation: 'date' }),
+      localDate: formatLocalDate(track[0].t, upload.timeZone),
       distanceM: Math.round(measures.distanceM),
       durationS: Math.round(measures.durationS),
       track,

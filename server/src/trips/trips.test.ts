@@ -76,7 +76,7 @@ describe('PUT /v1/trips/{id}', () => {
       { track: createGridTrack('0,0 1001000,0', { spacingM: 50_000, startTime: MONDAY_MORNING }) },
       'TRIP_TOO_LONG',
     ],
-    ['with bulk data outside its track', { extra: Array(50_000).fill({}) }, 'PAYLOAD_TOO_LARGE'],
+    ['with bulk data outside its track', { extra: Array(50_000).fill({}) }, 'VALIDATION_FAILED'],
     ['without a track', { track: undefined }, 'VALIDATION_FAILED'],
     ['with a null point', { track: [null] }, 'VALIDATION_FAILED'],
     ['with a latitude out of range', { track: [{ ...point, lat: 91 }] }, 'VALIDATION_FAILED'],

@@ -3,10 +3,10 @@ import { compact, groupBy, minBy, uniq } from 'es-toolkit';
 import { computeBoundingBox, getCenter } from '../../../../core/geo/bounding-box.ts';
 import { measureDistanceM } from '../../../../core/geo/distance.ts';
 import { toLatLng } from '../../../../core/geo/lat-lng.ts';
-import { getPointAtOffset, measurePolyline } from '../../../../core/geo/polyline.ts';
 import type { PlaceRecord, StreetAddress } from '../../../../core/search/place-record.ts';
 import { getPoints, type OsmExtract } from '../osm/osm-extract.ts';
 import { isOneOf } from '../osm/osm-tags.ts';
+import { sampleLine } from '../spatial/line-samples.ts';
 import { listAliases, STREET_IMPORTANCE } from './classify-place.ts';
 import { clusterPoints } from './cluster-points.ts';
 import { listElementCenters } from './element-centers.ts';
@@ -41,15 +41,9 @@ export function collectStreets(extract: OsmExtract, findLocality: LocalityFinder
 function* sampleStreets({ ways, coordinates }: OsmExtract): Generator<StreetPoint> {
   for (const { tags, nodeIndexes } of ways) {
     if (!tags.name || !tags.highway || isOneOf(tags.highway, IGNORED_HIGHWAYS)) continue;
-    const polyline = measurePolyline(getPoints(coordinates, nodeIndexes));
-    const sampleCount = Math.ceil(polyline.lengthM / SAMPLE_SPACING_M);
     const aliases = listAliases(tags);
-    for (let index = 0; index < sampleCount; index++) {
-      const { lat, lng } = getPointAtOffset(
-        polyline,
-        (polyline.lengthM * (index + 0.5)) / sampleCount,
-      );
-      yield { street: tags.name, houseNumber: '', lat, lng, aliases };
+    for (const { point } of sampleLine(getPoints(coordinates, nodeIndexes), SAMPLE_SPACING_M)) {
+      yield { street: tags.name, houseNumber: '', lat: point.lat, lng: point.lng, aliases };
     }
   }
 }

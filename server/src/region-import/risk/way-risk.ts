@@ -1,4 +1,5 @@
 import type { RiskReason, RiskReasonCode } from '../../../../core/graph/risk-reason.ts';
+import { BUSY_RISK_BAND, getRiskBand } from '../../../../core/graph/risk.ts';
 import { isOneOf, type OsmTags } from '../osm/osm-tags.ts';
 import type { Country, Side } from '../tags/country.ts';
 import { getCycleFacility, getCyclewayValue } from '../tags/cycle-facility.ts';
@@ -13,7 +14,6 @@ export interface AssessedRisk {
 
 export const TRAFFIC_FREE_RISK = { risk: 0.05, reasons: [createMappedReason('traffic-free')] };
 export const ROADSIDE_RISK = { risk: 0.35, reasons: [createMappedReason('roadside-track')] };
-export const PUSHED_RISK = { risk: 0.15, reasons: [] };
 const CALM_STREET_RISK = { risk: 0.15, reasons: [createMappedReason('calm-street')] };
 
 /** The upper edges of the columns of `MIXED_TRAFFIC_RISKS`. The first includes 20 mph. */
@@ -36,7 +36,6 @@ const TURN_LANE_RISK = 0.5;
 const PAINTED_LANE_REDUCTION = 0.1;
 const MIN_PAINTED_LANE_RISK = 0.3;
 const DOOR_ZONE_INCREASES = { throughRoad: 0.08, otherRoad: 0.03 };
-const MIN_BUSY_ROAD_RISK = 0.6;
 
 export function createMappedReason(code: RiskReasonCode): RiskReason {
   return { code, isAssumed: false };
@@ -78,7 +77,7 @@ export function isBusyRoad(tags: OsmTags, country: Country): boolean {
   if (!roadClass) return false;
   return DIRECTIONS.some(
     (direction) =>
-      assessMixedTraffic(tags, roadClass, direction, country).risk >= MIN_BUSY_ROAD_RISK,
+      getRiskBand(assessMixedTraffic(tags, roadClass, direction, country).risk) >= BUSY_RISK_BAND,
   );
 }
 

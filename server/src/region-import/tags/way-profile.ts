@@ -1,6 +1,7 @@
+import { PUSHED_RISK } from '../../../../core/graph/risk.ts';
 import type { Surface, WayKind } from '../../../../core/graph/street-network.ts';
 import { isOneOf, type OsmTags } from '../osm/osm-tags.ts';
-import { assessWayRisk, isBusyRoad, PUSHED_RISK, type AssessedRisk } from '../risk/way-risk.ts';
+import { assessWayRisk, isBusyRoad, type AssessedRisk } from '../risk/way-risk.ts';
 import { getAccess } from './access.ts';
 import type { Country } from './country.ts';
 import { DIRECTIONS, isRoundabout, type Direction } from './direction.ts';
@@ -81,6 +82,8 @@ function createDirectionProfile(
   const access = getAccess(tags, direction, country);
   if (access === 'closed') return undefined;
   const { risk, reasons } =
-    access === 'push' ? PUSHED_RISK : assessWayRisk(tags, direction, country);
+    access === 'push'
+      ? { risk: PUSHED_RISK, reasons: [] }
+      : assessWayRisk(tags, direction, country);
   return { isPushed: access === 'push', risk, reasons };
 }
