@@ -6,6 +6,9 @@ const NOTIFICATION_ICON = './assets/notification-icon.png';
 const LOCATION_PERMISSION_TEXT =
   'Calmlane uses your location to plan routes from where you are, guide you and record your rides.';
 
+const apiBaseUrl = process.env.API_BASE_URL;
+/** A release does not start without the server's address. */
+const isDevelopmentBuild = !apiBaseUrl;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
@@ -23,17 +26,22 @@ const config: ExpoConfig = {
       UIRequiredDeviceCapabilities: ['arm64', 'gps', 'location-services'],
       // For voice prompts under a locked screen. The plugins add their own modes.
       UIBackgroundModes: ['audio'],
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        // Metro and the development server use plain HTTP.
+        NSAllowsLocalNetworking: isDevelopmentBuild,
+      },
     },
   },
   android: {
     package: APPLICATION_ID,
     // A cloud backup would copy the rider's tracks off the phone.
     allowBackup: false,
-    // Background location jobs are persisted across a reboot, and the weather notice is timed.
+    // For persisted location jobs, the timed weather notification and hazard alerts.
     permissions: [
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.VIBRATE',
     ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -69,6 +77,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: NOTIFICATION_ICON, color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     'expo-background-task',
     'expo-localization',
     'expo-sharing',
@@ -78,7 +87,7 @@ const config: ExpoConfig = {
   ],
   experiments: { reactCompiler: true },
   extra: {
-    apiBaseUrl: process.env.API_BASE_URL,
+    apiBaseUrl,
     coolFreeUntil: process.env.COOL_FREE_UNTIL,
     hasGoogleMapsKey: {
       ios: Boolean(iosGoogleMapsApiKey),

@@ -23,10 +23,7 @@ async function openSignedIn(page: Page, simulator: Parameters<typeof presetSimul
   return account;
 }
 
-test('check 4: a reported pothole appears at once, and on a second device', async ({
-  page,
-  browser,
-}) => {
+test('a reported pothole appears at once, and on a second device', async ({ page, browser }) => {
   const position = { lat: 60.1772, lng: 24.9372 };
   const secondPage = await browser.newPage();
   const subscription = secondPage.waitForResponse('**/v1/hazards?*');
@@ -43,7 +40,7 @@ test('check 4: a reported pothole appears at once, and on a second device', asyn
   await secondPage.close();
 });
 
-test('check 5: the banner appears once at 150 m, and Confirm counts', async ({ page }) => {
+test('the banner appears once at 150 m, and Confirm counts', async ({ page }) => {
   const spokenTexts = await recordSpeech(page);
   const account = await openSignedIn(page, { speedFactor: 0 });
   const hazard = await startRideTowardPothole(page, 165);
@@ -62,7 +59,7 @@ test('check 5: the banner appears once at 150 m, and Confirm counts', async ({ p
   await expireHazard(hazard);
 });
 
-test('check 6: three dismissals expire a hazard and remove its pin', async ({ page }) => {
+test('three dismissals expire a hazard and remove its pin', async ({ page }) => {
   const position = { lat: 60.1742, lng: 24.9372 };
   const hazard = await createHazard({ type: 'glass', ...position });
   await Promise.all([voteAsNewRider(hazard, 'dismiss'), voteAsNewRider(hazard, 'dismiss')]);

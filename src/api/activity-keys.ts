@@ -21,6 +21,11 @@ export function getTripKey(tripId: string): string[] {
   return ['trip', tripId];
 }
 
+/** Drops the cached values, and refetches what is on screen. */
+export function resetActivity(queryClient: QueryClient): Promise<void> {
+  return queryClient.resetQueries({ queryKey: [ROOT] });
+}
+
 /** Refetches what is on screen. Other screens refetch when they regain focus. */
 export function invalidateActivity(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [ROOT] });

@@ -51,6 +51,22 @@ describe('API client', () => {
     expect(onTokenRejected).not.toHaveBeenCalled();
   });
 
+  it.each(['{"status":', ''])('treats the truncated body %j as a network failure', async (body) => {
+    const headers = { 'Content-Type': 'application/json' };
+    const { api } = createClient(async () => new Response(body, { headers }));
+
+    await expect(api.GET('/health')).rejects.toThrow(NetworkError);
+  });
+
+  it('sends no request whose signal is already aborted', async () => {
+    const fetch = respondWith(200, {});
+
+    const call = createClient(fetch).api.GET('/health', { signal: AbortSignal.abort() });
+
+    await expect(call).rejects.toThrow(NetworkError);
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
   it('aborts a request at the timeout', async () => {
     jest.useFakeTimers();
     const { api } = createClient(

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { AppServices } from '../services/app-services.ts';
+import { runWithTimeout } from '../utils/run-with-timeout.ts';
 import { ApiError, NetworkError } from './api-errors.ts';
 import type { components, paths } from './schema';
 
@@ -45,29 +46,37 @@ export async function readData<T>(call: Promise<{ data?: T }>): Promise<T> {
 
 /** The timeout covers the body too, so the returned response is fully buffered. */
 async function fetchWithTimeout(fetch: AppServices['fetch'], request: Request): Promise<Response> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  request.signal.addEventListener('abort', () => controller.abort());
+  const limits = { signal: request.signal, timeoutMs: REQUEST_TIMEOUT_MS };
   try {
-    const response = await fetch(request.url, {
-      method: request.method,
-      headers: Object.fromEntries(request.headers),
-      body: (await request.text()) || undefined,
-      signal: controller.signal,
+    return await runWithTimeout(limits, async (signal) => {
+      const response = await fetch(request.url, {
+        method: request.method,
+        headers: Object.fromEntries(request.headers),
+        body: (await request.text()) || undefined,
+        signal,
+      });
+      return bufferResponse(response);
     });
-    const { status, headers } = response;
-    return new Response((await response.text()) || null, { status, headers });
   } catch (cause) {
-    throw new NetworkError(`The ${request.method} request received no response`, { cause });
-  } finally {
-    clearTimeout(timer);
+    throw new NetworkError(`The ${request.method} request received no full response`, { cause });
   }
+}
+
+async function bufferResponse(response: Response): Promise<Response> {
+  const { status, headers } = response;
+  const text = await response.text();
+  // Throws on a truncated body, which is all that Android reports of a connection lost midway.
+  if (hasJsonBody(response)) JSON.parse(text);
+  return new Response(text || null, { status, headers });
+}
+
+function hasJsonBody({ status, headers }: Response): boolean {
+  return status !== 204 && (headers.get('Content-Type') ?? '').includes('json');
 }
 
 async function readApiError(response: Response): Promise<ApiError> {
   // A proxy in front of the server answers with HTML or text.
-  const isJson = response.headers.get('Content-Type')?.includes('json');
-  const body: Partial<Schemas['ErrorDto']> = isJson ? await response.json() : {};
+  const body: Partial<Schemas['ErrorDto']> = hasJsonBody(response) ? await response.json() : {};
   return new ApiError(
     response.status,
     body.code ?? (response.status === 429 ? 'TOO_MANY_REQUESTS' : 'UNKNOWN'),

@@ -1,21 +1,31 @@
 import { execFileSync } from 'node:child_process';
 
-function introspectConfig() {
+function introspectConfig(apiBaseUrl) {
+  const env = {
+    ...process.env,
+    API_BASE_URL: apiBaseUrl,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  };
   const output = execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    { encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    { encoding: 'utf8', env },
   );
   return JSON.parse(output)._internal.modResults;
 }
 
-const { ios, android } = introspectConfig();
+const { ios, android } = introspectConfig('https://api.test');
 
 describe('generated Info.plist', () => {
   it('asks only for the location while the app is in use', () => {
     const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-    expect(keys).toEqual(['NSLocationWhenInUseUsageDescription']);
+    // A build phase of expo-dev-client removes its local network key from a release.
+    expect(keys.sort()).toEqual([
+      'NSLocalNetworkUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+    ]);
   });
 
   it('says what the location is for', () => {
@@ -27,7 +37,26 @@ describe('generated Info.plist', () => {
   });
 
   it('makes no exception for cleartext traffic', () => {
-    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
+    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: false,
+    });
+  });
+
+  it('registers no URL scheme for the development client', () => {
+    expect(JSON.stringify(ios.infoPlist)).not.toContain('exp+calmlane');
+  });
+});
+
+describe('generated Info.plist of a development build', () => {
+  const { infoPlist } = introspectConfig('').ios;
+
+  it('allows cleartext traffic on the local network', () => {
+    expect(infoPlist.NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(true);
+  });
+
+  it('registers the URL scheme of the development client', () => {
+    expect(infoPlist.CFBundleURLTypes).toContainEqual({ CFBundleURLSchemes: ['exp+calmlane'] });
   });
 });
 

@@ -17,7 +17,8 @@ const useNeedsOnboarding = (): boolean => !useIsOnboarded();
 
 export const rootStack = createNativeStackNavigator({
   layout: renderRootLayout,
-  screenOptions: { headerShown: false },
+  // From iOS 26, a swipe back starts anywhere by default, also on a map, a chart or a slider.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screens: {
     Onboarding: { screen: OnboardingScreen, if: useNeedsOnboarding },
     Tabs: { screen: mainTabs, if: useIsOnboarded },

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { logError } from '../utils/log-error.ts';
 
 /** One small JSON value in AsyncStorage. */
-export interface StoredValue<T> {
+interface StoredValue<T> {
   read: () => Promise<T | undefined>;
   write: (value: T) => Promise<void>;
   remove: () => Promise<void>;

@@ -4,7 +4,9 @@ import type { Units } from '../store/settings/settings.ts';
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
 
-export interface RoundedDistance {
+export const KPH_PER_MPS = 3.6;
+
+interface RoundedDistance {
   value: number;
   unit: 'm' | 'km' | 'ft' | 'mi';
   fractionDigits: 0 | 1;

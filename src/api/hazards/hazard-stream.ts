@@ -28,7 +28,7 @@ export class HazardStream {
   private controller = new AbortController();
   private failureCount = 0;
   private isClosed = false;
-  private timer?: { id: ReturnType<typeof setTimeout>; dueTime: number; callback: () => void };
+  private timer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly dependencies: Pick<RuntimeBase, 'api' | 'services'>,
@@ -39,14 +39,9 @@ export class HazardStream {
   }
 
   close(): void {
-    clearTimeout(this.timer?.id);
+    clearTimeout(this.timer);
     this.isClosed = true;
     this.controller.abort();
-  }
-
-  /** Android pauses timers in the background, where each location fix calls this instead. */
-  runOverdueTimer(): void {
-    if (this.timer && Date.now() >= this.timer.dueTime) this.timer.callback();
   }
 
   private async connect(): Promise<void> {
@@ -110,7 +105,7 @@ export class HazardStream {
   }
 
   private startTimer(delayMs: number, callback: () => void): void {
-    clearTimeout(this.timer?.id);
-    this.timer = { id: setTimeout(callback, delayMs), dueTime: Date.now() + delayMs, callback };
+    clearTimeout(this.timer);
+    this.timer = setTimeout(callback, delayMs);
   }
 }

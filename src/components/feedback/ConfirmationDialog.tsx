@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 
 import type { Confirmation } from '../../hooks/common/useConfirmation.ts';
 import { defineStyles } from '../../theme/define-styles.ts';
@@ -28,7 +28,8 @@ export function ConfirmationDialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS drops a dialog that opens while the previous one is still fading out.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={() => onAnswer(false)}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>

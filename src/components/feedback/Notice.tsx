@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.ts';
 import { radii, sizes, spacing } from '../../theme/metrics.ts';
 import { TONES, type Tone } from '../../theme/palettes.ts';
 import { usePalette } from '../../theme/usePalette.ts';
@@ -13,16 +14,26 @@ interface Props {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Has a screen reader speak `message`. Defaults to true for a warning or a failure. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A tinted line of information within a screen. */
-export function Notice({ icon, message, tone = 'primary', action, style }: Props): ReactElement {
+export function Notice({
+  icon,
+  message,
+  tone = 'primary',
+  action,
+  isAnnounced = tone === 'warning' || tone === 'danger',
+  style,
+}: Props): ReactElement {
   const palette = usePalette();
   const { content, fill } = TONES[tone];
+  useAnnouncement(isAnnounced ? message : undefined);
 
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: palette[fill] }, style]}>
+    <View style={[styles.notice, { backgroundColor: palette[fill] }, style]}>
       <Icon name={icon} color={palette[content]} size={17} />
       <AppText variant="label" color={content} style={styles.message}>
         {message}

@@ -21,6 +21,8 @@ export function StaleNotice({ updatedAt, onRetry }: Props): ReactElement {
       icon="cloud-offline-outline"
       tone="warning"
       message={t('status.stale', { age })}
+      // The age changes every minute.
+      isAnnounced={false}
       action={onRetry && { label: t('actions.retry'), onPress: onRetry }}
     />
   );

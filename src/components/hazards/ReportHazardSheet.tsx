@@ -6,7 +6,7 @@ import { TEXT_LIMITS } from '../../../core/text-limits.ts';
 import type { HazardReportControl } from '../../hooks/hazards/useHazardReport.ts';
 import { useReportForm } from '../../hooks/hazards/useReportForm.ts';
 import { useReportLocation } from '../../hooks/hazards/useReportLocation.ts';
-import { AppText } from '../ui/AppText.tsx';
+import { FieldError } from '../ui/FieldError.tsx';
 import { ListRow } from '../ui/ListRow.tsx';
 import { ListSection } from '../ui/ListSection.tsx';
 import { Sheet } from '../ui/Sheet.tsx';
@@ -41,11 +41,7 @@ function OpenReportSheet({ report, mapCenter }: Props): ReactElement {
       onClose={form.requestClose}
     >
       <HazardTypeGrid tileRole="radio" selectedType={form.type} onSelect={form.setType} />
-      {form.isTypeMissing && (
-        <AppText role="alert" aria-live="polite" variant="detail" color="danger">
-          {t('hazards.report.typeMissing')}
-        </AppText>
-      )}
+      {form.isTypeMissing && <FieldError message={t('hazards.report.typeMissing')} />}
       <ListSection>
         <ListRow
           icon="location"

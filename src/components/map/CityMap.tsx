@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useRuntime } from '../../hooks/common/useRuntime.ts';
+import { useIsCoveredByRide } from '../../hooks/ride/useIsCoveredByRide.ts';
 import type { MapEvents, MapLine, MapMarker, MapPadding } from '../../services/map/map-adapter.ts';
 import { MAP_PALETTES } from '../../theme/map-palettes.ts';
 import { useScheme } from '../../theme/usePalette.ts';
@@ -32,6 +33,8 @@ export function CityMap({
   const { MapView } = useRuntime().services;
   const backgroundColor = MAP_PALETTES[useScheme()].land;
   const isMotionReduced = useReducedMotion();
+  // A covered native map keeps its memory, for which the system could kill the ride.
+  const isCoveredByRide = useIsCoveredByRide();
   const { width, height } = useWindowDimensions();
   const [size, setSize] = useState<MapSize>({ width, height });
   const fullPadding = { ...NO_PADDING, ...padding };
@@ -45,13 +48,15 @@ export function CityMap({
         if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
       }}
     >
-      <MapView
-        camera={createCameraMove(target, size, fullPadding)}
-        lines={lines?.filter((line) => line.points.length > 1) ?? []}
-        markers={markers ?? []}
-        isInteractive={isInteractive}
-        {...events}
-      />
+      {!isCoveredByRide && (
+        <MapView
+          camera={createCameraMove(target, size, fullPadding)}
+          lines={lines?.filter((line) => line.points.length > 1) ?? []}
+          markers={markers ?? []}
+          isInteractive={isInteractive}
+          {...events}
+        />
+      )}
       <MapCredit bottom={fullPadding.bottom} />
     </View>
   );

@@ -1,6 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { PlusOutcome } from '../../hooks/plus/usePlusPurchase.ts';
 import type { Tone } from '../../theme/palettes.ts';
@@ -27,11 +26,5 @@ interface Props {
 
 export function OutcomeNotice({ outcome }: Props): ReactElement {
   const { t } = useTranslation();
-  const message = t(`plus.outcomes.${outcome}`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
-  return <Notice {...APPEARANCES[outcome]} message={message} />;
+  return <Notice {...APPEARANCES[outcome]} message={t(`plus.outcomes.${outcome}`)} isAnnounced />;
 }

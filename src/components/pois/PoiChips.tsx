@@ -34,7 +34,7 @@ export function PoiChips({ layer }: Props): ReactElement {
           />
         ))}
       </ScrollView>
-      <View aria-live="polite" style={styles.status}>
+      <View style={styles.status}>
         <PoiStatus pois={layer.pois} hasMarkers={layer.markers.length > 0} />
       </View>
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PoiState } from '../../api/pois/usePois.ts';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.ts';
 import { radii, shadows } from '../../theme/metrics.ts';
 import { Notice } from '../feedback/Notice.tsx';
 import { StaleNotice } from '../feedback/StaleNotice.tsx';
@@ -44,6 +45,8 @@ export function PoiStatus({ pois, hasMarkers }: Props): ReactElement | null {
 }
 
 function FloatingTag(tag: { icon: IconName; label: string }): ReactElement {
+  useAnnouncement(tag.label);
+
   return (
     <View style={styles.floatingTag}>
       <Tag {...tag} />

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { loadAsync } from 'expo-font';
 import type { ReactElement } from 'react';
 
 const MATERIAL_PREFIX = 'material:';
@@ -14,6 +15,11 @@ interface Props {
   name: IconName;
   color: string;
   size?: number;
+}
+
+/** An icon is empty until its font has loaded, and the Google map rasterises a marker once. */
+export function loadIconFonts(): Promise<void> {
+  return loadAsync({ ...Ionicons.font, ...MaterialIcons.font });
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */

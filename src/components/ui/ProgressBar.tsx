@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ interface Props {
 
 export function ProgressBar({ label, fraction, height = 10 }: Props): ReactElement {
   const styles = useStyles();
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
 
   return (
     <View

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter, ScrollView, Text } from 'react-native';
 
 import { renderScreen } from '../../../test/render-screen.tsx';
 import { Sheet } from './Sheet.tsx';
@@ -24,6 +24,20 @@ describe('Sheet', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('announces its title to a screen reader', async () => {
+    await renderSheet();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Details');
+  });
+
+  it('scrolls to its end when the keyboard opens', async () => {
+    await renderSheet();
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
   });
 
   it('hides the screen behind it from screen readers', async () => {

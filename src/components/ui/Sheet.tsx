@@ -1,11 +1,15 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.ts';
 import { useBackButton } from '../../hooks/common/useBackButton.ts';
 import { defineStyles } from '../../theme/define-styles.ts';
 import { spacing } from '../../theme/metrics.ts';
@@ -35,7 +39,17 @@ export function Sheet({ title, onClose, hasUnsavedInput, children }: Props): Rea
   const appearance = useSheetAppearance();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   useBackButton(true, onClose);
+  useAnnouncement(isFocused ? title : undefined);
+
+  // The keyboard shortens a tall sheet, whose text field and main action come last.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   if (!isFocused) return null;
   return (
@@ -63,7 +77,7 @@ export function Sheet({ title, onClose, hasUnsavedInput, children }: Props): Rea
           keyboardBlurBehavior="restore"
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
             <View style={styles.header}>
               <AppText role="heading" variant="metric" style={styles.title}>
                 {title}

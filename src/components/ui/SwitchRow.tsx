@@ -18,7 +18,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: Props): ReactElement
       {...rowProps}
       accessory={
         <Switch
-          aria-label={rowProps.title}
+          // Switch does not translate `aria-label` for the native control.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: palette.borderStrong, true: palette.primary }}

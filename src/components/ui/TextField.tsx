@@ -6,6 +6,7 @@ import { defineStyles } from '../../theme/define-styles.ts';
 import { radii, sizes, spacing } from '../../theme/metrics.ts';
 import { usePalette, useScheme } from '../../theme/usePalette.ts';
 import { AppText } from './AppText.tsx';
+import { FieldError } from './FieldError.tsx';
 
 interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -69,11 +70,7 @@ export function TextField({
           style,
         ]}
       />
-      {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="detail" color="danger">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError message={error} />}
       {error === undefined && hint !== undefined && (
         <AppText variant="detail" color="textSecondary">
           {hint}

@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { WeatherSnapshot } from '../../api/weather/weather-query.ts';
 import { useSettings } from '../../hooks/common/useSettings.ts';
 import { spacing } from '../../theme/metrics.ts';
-import { formatSpeed } from '../../utils/format-distance.ts';
+import { formatSpeed, KPH_PER_MPS } from '../../utils/format-distance.ts';
 import { describeOutlook } from '../../utils/weather/describe-weather.ts';
 import { formatTemperature } from '../../utils/weather/format-weather.ts';
 import { AppText } from '../ui/AppText.tsx';
 import { WeatherIcon } from './WeatherIcon.tsx';
-
-const KPH_PER_MPS = 3.6;
 
 interface Props {
   hours: WeatherSnapshot[];

@@ -11,7 +11,7 @@ import { showErrorToast, showToast } from '../../components/feedback/show-toast.
 import { selectVotableHazards } from '../../store/hazards/hazard-selectors.ts';
 import type { Hazard } from '../../store/hazards/hazards-slice.ts';
 import { useAppSelector } from '../../store/hooks.ts';
-import { useConfirmation } from '../common/useConfirmation.ts';
+import { useDiscardPrompt } from '../common/useDiscardPrompt.ts';
 import { useIsOnline } from '../common/useIsOnline.ts';
 import { useRuntime } from '../common/useRuntime.ts';
 import type { ReportLocation } from './useReportLocation.ts';
@@ -35,11 +35,11 @@ export function useReportForm(location: ReportLocation, onClose: () => void): Re
   const { t } = useTranslation();
   const { hazards } = useRuntime();
   const isOnline = useIsOnline();
-  const requestConfirmation = useConfirmation();
   const [id] = useState(randomUUID);
   const [type, setType] = useState<HazardType>();
   const [note, setNote] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const confirmDiscard = useDiscardPrompt(note.trim() !== '', t('hazards.report.discardTitle'));
   const otherHazards = useAppSelector(selectVotableHazards).filter((hazard) => hazard.id !== id);
   const report = type && location.position && { id, type, ...toLatLng(location.position) };
 
@@ -65,19 +65,6 @@ export function useReportForm(location: ReportLocation, onClose: () => void): Re
     else if (type) location.startPicking();
   }
 
-  async function requestClose(): Promise<void> {
-    const canClose =
-      note.trim() === '' ||
-      (await requestConfirmation({
-        title: t('hazards.report.discardTitle'),
-        message: t('hazards.report.discardMessage'),
-        confirmLabel: t('actions.discard'),
-        cancelLabel: t('actions.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
-  }
-
   return {
     type,
     note,
@@ -88,6 +75,6 @@ export function useReportForm(location: ReportLocation, onClose: () => void): Re
     setNote,
     submitReport,
     confirmDuplicate: saveVote.mutate,
-    requestClose,
+    requestClose: () => confirmDiscard(onClose),
   };
 }

@@ -5,7 +5,7 @@ import { showToast } from '../../components/feedback/show-toast.ts';
 import { useAppDispatch } from '../../store/hooks.ts';
 import { savePlace } from '../../store/places/places-slice.ts';
 import type { NamedPlace, SavedPlace, SavedPlaceKind } from '../../store/places/places.ts';
-import { useConfirmation } from '../common/useConfirmation.ts';
+import { useDiscardPrompt } from '../common/useDiscardPrompt.ts';
 import { usePlaces } from './usePlaces.ts';
 
 interface SavedPlaceForm {
@@ -27,7 +27,6 @@ interface SavedPlaceForm {
 export function useSavedPlaceForm(place: NamedPlace, onClose: () => void): SavedPlaceForm {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirmation();
   const { saved } = usePlaces();
   const existing = saved.find(({ place: { lat, lng } }) => lat === place.lat && lng === place.lng);
   const initialLabel = existing?.label ?? '';
@@ -35,23 +34,12 @@ export function useSavedPlaceForm(place: NamedPlace, onClose: () => void): Saved
   const [label, setLabel] = useState(initialLabel);
   const mapPlace = existing?.place ?? place;
   const hasUnsavedLabel = label !== initialLabel;
+  const confirmDiscard = useDiscardPrompt(hasUnsavedLabel, t('search.saved.discardName'));
 
   function submit(): void {
     dispatch(savePlace({ id: existing?.id, kind, label: label.trim(), place: mapPlace }));
     showToast(t(`search.saved.confirmations.${kind}`));
     onClose();
-  }
-
-  async function cancel(): Promise<void> {
-    const canClose =
-      !hasUnsavedLabel ||
-      (await requestConfirmation({
-        title: t('search.saved.discardName'),
-        confirmLabel: t('actions.discard'),
-        cancelLabel: t('actions.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
   }
 
   return {
@@ -66,6 +54,6 @@ export function useSavedPlaceForm(place: NamedPlace, onClose: () => void): Saved
       (each) => kind !== 'other' && each.kind === kind && each !== existing,
     ),
     submit,
-    cancel,
+    cancel: () => confirmDiscard(onClose),
   };
 }

@@ -11,7 +11,7 @@ import { useCurrentTime } from '../common/useCurrentTime.ts';
 /** A day and month further ahead than this would be mistaken for an earlier year's. */
 const MAX_DAYS_WITHOUT_YEAR = 300;
 
-export interface CoolAccess {
+interface CoolAccess {
   isAllowed: boolean;
   hasPlus: boolean;
   /** "Free until 31 Aug", for a rider without Plus during the free period. */

@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 
 import { SIGN_IN_CODE_LENGTH } from '../../../core/accounts/sign-in.ts';
 import { AppText } from '../../components/ui/AppText.tsx';
+import { FieldError } from '../../components/ui/FieldError.tsx';
 import { defineStyles } from '../../theme/define-styles.ts';
 import { radii, spacing } from '../../theme/metrics.ts';
 import { useScheme } from '../../theme/usePalette.ts';
@@ -51,11 +52,7 @@ export function CodeField({ code, error, onChange }: Props): ReactElement {
           style={styles.input}
         />
       </View>
-      {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="detail" color="danger">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

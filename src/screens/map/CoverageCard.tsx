@@ -7,6 +7,7 @@ import { useRegions } from '../../api/regions/useRegions.ts';
 import { AppText } from '../../components/ui/AppText.tsx';
 import { Card } from '../../components/ui/Card.tsx';
 import { Chip } from '../../components/ui/Chip.tsx';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.ts';
 import type { MoveCamera } from '../../hooks/map/useMapCamera.ts';
 import type { MapViewport } from '../../services/map/map-adapter.ts';
 import { shadows, spacing } from '../../theme/metrics.ts';
@@ -23,10 +24,12 @@ export function CoverageCard({ viewport, onMoveCamera }: Props): ReactElement | 
   const { t } = useTranslation();
   const { data: regions } = useRegions();
   const isCityInView = regions?.some(({ bbox }) => intersectsBoundingBox(bbox, viewport.bbox));
+  const isVisible = regions !== undefined && !isCityInView;
+  useAnnouncement(isVisible ? t('map.coverage.title') : undefined);
 
-  if (!regions || isCityInView) return null;
+  if (!isVisible) return null;
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card style={styles.card}>
       <View>
         <AppText weight="700">{t('map.coverage.title')}</AppText>
         <AppText variant="detail" color="textSecondary">

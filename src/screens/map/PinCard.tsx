@@ -9,6 +9,7 @@ import { Button } from '../../components/ui/Button.tsx';
 import { Card } from '../../components/ui/Card.tsx';
 import { Chip } from '../../components/ui/Chip.tsx';
 import { IconButton } from '../../components/ui/IconButton.tsx';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.ts';
 import { useBackButton } from '../../hooks/common/useBackButton.ts';
 import type { NamedPlace } from '../../store/places/places.ts';
 import { shadows, spacing } from '../../theme/metrics.ts';
@@ -26,11 +27,12 @@ export function PinCard({ pin, onRoute, onReport, onClose }: Props): ReactElemen
   const place = usePinPlace(pin);
   const [isSaving, setIsSaving] = useState(false);
   useBackButton(true, onClose);
+  useAnnouncement(place.name);
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View aria-live="polite" style={styles.name}>
+        <View style={styles.name}>
           <AppText role="heading" variant="metric" numberOfLines={2}>
             {place.name}
           </AppText>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/ui/AppText.tsx';
 import { IconButton } from '../../components/ui/IconButton.tsx';
 import { Logo } from '../../components/ui/Logo.tsx';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.ts';
 import { ONBOARDING_STEPS, useOnboarding } from '../../hooks/onboarding/useOnboarding.ts';
 import { defineStyles } from '../../theme/define-styles.ts';
 import { radii, sizes, spacing } from '../../theme/metrics.ts';
@@ -18,6 +19,7 @@ export function OnboardingScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const onboarding = useOnboarding();
   const { step, stepIndex } = onboarding;
+  useAnnouncement(t(`onboarding.${step}.title`));
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -51,7 +53,7 @@ export function OnboardingScreen(): ReactElement {
       </View>
       <ScrollView contentContainerStyle={styles.content}>
         <OnboardingArt step={step} />
-        <View aria-live="polite" style={styles.text}>
+        <View style={styles.text}>
           <AppText role="heading" variant="title" isCentered>
             {t(`onboarding.${step}.title`)}
           </AppText>

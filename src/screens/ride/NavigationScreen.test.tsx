@@ -3,6 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { BackHandler, Platform } from 'react-native';
 
 import { FakeLocation } from '../../../test/fakes/fake-location.ts';
+import { FakeMapView } from '../../../test/fakes/FakeMapView.tsx';
 import { getMapProps } from '../../../test/get-map-props.ts';
 import { pressButton, renderPlanner } from '../../../test/planning-actions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
@@ -39,6 +40,12 @@ describe('Navigation', () => {
     await openNavigation('0,0');
 
     expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  it('unmounts the map of the screen that it covers', async () => {
+    await openNavigation('0,0');
+
+    expect(screen.UNSAFE_getAllByType(FakeMapView)).toHaveLength(1);
   });
 
   it('colours only the part of the route ahead', async () => {

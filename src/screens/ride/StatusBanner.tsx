@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText.tsx';
 import { IconCircle } from '../../components/ui/IconCircle.tsx';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.ts';
 import { defineStyles } from '../../theme/define-styles.ts';
 import { radii, shadows, sizes, spacing } from '../../theme/metrics.ts';
 
@@ -24,13 +25,15 @@ interface Props {
 export function StatusBanner({ status, message }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const title = t(`ride.banner.${status}.title`);
+  useAnnouncement(title);
 
   return (
     <View accessible style={styles.banner}>
       <IconCircle {...STATUS_ICONS[status]} size={sizes.ridingTarget} />
       <View style={styles.text}>
-        <AppText role="heading" aria-live="polite" variant="title">
-          {t(`ride.banner.${status}.title`)}
+        <AppText role="heading" variant="title">
+          {title}
         </AppText>
         <AppText
           variant="heading"

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { expandBoundingBox, type BoundingBox } from '../../../core/geo/bounding-box.ts';
 
 /** Covers a typical ride, so that its hazards are on the phone before the network is lost. */
@@ -25,7 +27,7 @@ export function chooseFeedArea(focus: BoundingBox, area?: FeedArea): FeedArea {
 
 function snapToGrid([west, south, east, north]: BoundingBox): BoundingBox {
   const snapEdge = (degrees: number, round: (value: number) => number, limit: number): number =>
-    Math.min(Math.max(round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE, -limit), limit);
+    clamp(round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE, -limit, limit);
   return [
     snapEdge(west, Math.floor, 180),
     snapEdge(south, Math.floor, 90),

@@ -1,5 +1,4 @@
-import { AppState } from 'react-native';
-
+import { setAppState } from '../../../test/set-app-state.ts';
 import { createFakePlan, parseFakePath, rideAlong } from '../../../test/test-ride.ts';
 import { startTestRuntime, type TestRuntime } from '../../../test/test-runtime.ts';
 
@@ -17,18 +16,6 @@ async function startRide() {
   await rideAlong(app, '0,0 0,50');
   return { ...app, hazard };
 }
-
-function lockScreen() {
-  AppState.currentState = 'background';
-  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-    listener('background');
-  }
-}
-
-beforeEach(() => {
-  AppState.currentState = 'active';
-  jest.mocked(AppState.addEventListener).mockClear();
-});
 
 describe('a hazard alert', () => {
   it('is not raised before 150 m', async () => {
@@ -103,7 +90,7 @@ describe('a hazard alert', () => {
 
   it('is raised for a hazard reported mid-ride while the screen is locked', async () => {
     const app = await startRide();
-    lockScreen();
+    setAppState('background');
     const newHazard = addPothole(app, '0,120');
 
     await rideAlong(app, '0,50 0,55');

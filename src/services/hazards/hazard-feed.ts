@@ -92,7 +92,6 @@ export class HazardFeed implements RuntimeProcess {
   watchArea(focus: BoundingBox): void {
     this.focus = focus;
     this.updateArea();
-    this.stream?.runOverdueTimer();
   }
 
   /** Returns the same array until the known hazards change. */

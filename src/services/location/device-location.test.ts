@@ -9,6 +9,8 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
@@ -56,6 +58,24 @@ describe('location permission', () => {
   });
 });
 
+describe('current position', () => {
+  it('is a recent fix, if the system has one', async () => {
+    Location.getLastKnownPositionAsync.mockResolvedValueOnce(createLocation(1000));
+
+    expect(await createDeviceLocation().getCurrentPosition()).toMatchObject({ t: 1000 });
+  });
+
+  it('is otherwise requested without a system dialog', async () => {
+    Location.getCurrentPositionAsync.mockResolvedValueOnce(createLocation(2000));
+
+    await createDeviceLocation().getCurrentPosition();
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    );
+  });
+});
+
 describe('location tracking', () => {
   it('starts the defined task as a foreground service that never pauses', async () => {
     await createDeviceLocation().startTracking(jest.fn());
@@ -85,6 +105,15 @@ describe('location tracking', () => {
     expect(await deliverTaskEvent({ data: { locations } })).toEqual([
       { lat: 60, lng: 25, t: 1000, accuracyM: Infinity },
     ]);
+  });
+
+  it('keeps the task running until an overdue timer has fired', async () => {
+    const onTimeout = jest.fn();
+    setTimeout(onTimeout, 1);
+
+    await deliverTaskEvent({ data: { locations: [createLocation(1000)] } });
+
+    expect(onTimeout).toHaveBeenCalled();
   });
 
   it('reports nothing for an error event', async () => {

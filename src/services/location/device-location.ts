@@ -1,7 +1,8 @@
-import { sortBy } from 'es-toolkit';
+import { delay, sortBy } from 'es-toolkit';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
+import type { LocationFix } from '../../../core/track/location-fix.ts';
 import { i18n } from '../../i18n/i18n.ts';
 import { logError } from '../../utils/log-error.ts';
 import type { FixListener, LocationPermission, LocationService } from './location-service.ts';
@@ -9,7 +10,16 @@ import { toLocationFix } from './to-location-fix.ts';
 
 const TRACKING_TASK = 'ride-tracking';
 
-const MAP_OPTIONS = { accuracy: Location.Accuracy.High, distanceInterval: 5 };
+/** Above zero, because Android runs a zero delay without checking the other timers. */
+const TIMER_WINDOW_MS = 20;
+
+const RECENT_FIX_OPTIONS = { maxAge: 10_000, requiredAccuracy: 50 };
+const MAP_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  distanceInterval: 5,
+  // Declining Android's accuracy dialog foregrounds the app, which would open it again.
+  mayShowUserSettingsDialog: false,
+};
 const RIDE_OPTIONS = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,
@@ -26,6 +36,8 @@ export function createDeviceLocation(): LocationService {
     async ({ data, error }) => {
       if (error) return logError(error);
       for (const fix of sortBy(data.locations.map(toLocationFix), ['t'])) trackingListener?.(fix);
+      // In the background, Android runs timers only during a task. This lets overdue ones fire.
+      await delay(TIMER_WINDOW_MS);
     },
   );
 
@@ -33,8 +45,7 @@ export function createDeviceLocation(): LocationService {
     getPermission: async () => readPermission(await Location.getForegroundPermissionsAsync()),
     requestPermission: async () =>
       readPermission(await Location.requestForegroundPermissionsAsync()),
-    getCurrentPosition: async () =>
-      toLocationFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+    getCurrentPosition,
     watchPosition: (listener) => watchPosition(MAP_OPTIONS, listener),
     startTracking: async (listener) => {
       trackingListener = listener;
@@ -70,6 +81,12 @@ function startBackgroundUpdates(): Promise<void> {
       notificationBody: i18n.t('ride.notification.body'),
     },
   });
+}
+
+/** Prefers a recent fix, because a new one can take several seconds. */
+async function getCurrentPosition(): Promise<LocationFix> {
+  const recentLocation = await Location.getLastKnownPositionAsync(RECENT_FIX_OPTIONS);
+  return toLocationFix(recentLocation ?? (await Location.getCurrentPositionAsync(MAP_OPTIONS)));
 }
 
 function watchPosition(options: Location.LocationOptions, listener: FixListener): () => void {

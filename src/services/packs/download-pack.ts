@@ -1,5 +1,6 @@
 import { assertPackVersion } from '../../../core/packs/pack-format.ts';
 import type { Pack } from '../../store/packs/pack.ts';
+import { runWithTimeout } from '../../utils/run-with-timeout.ts';
 import type { AppServices } from '../app-services.ts';
 import { DownloadError } from './pack-failure.ts';
 import { extractGlyphs, getPackPath, openPackFile } from './pack-files.ts';
@@ -50,23 +51,18 @@ export async function downloadPack(
 }
 
 /** The API client buffers responses as text, so this uses `fetch` directly. */
-async function fetchChunk(
+function fetchChunk(
   { apiBaseUrl, fetch }: AppServices,
   { id, md5 }: Pack,
   offset: number,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
-  if (signal.aborted) throw new Error(`The download of pack ${id} was aborted`);
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, CHUNK_TIMEOUT_MS);
-  signal.addEventListener('abort', abortRequest);
-  try {
+  return runWithTimeout({ signal, timeoutMs: CHUNK_TIMEOUT_MS }, async (requestSignal) => {
     const response = await fetch(
       `${apiBaseUrl}/v1/packs/${encodeURIComponent(id)}/versions/${md5}`,
       {
         headers: { Range: `bytes=${offset}-${offset + CHUNK_BYTES - 1}` },
-        signal: controller.signal,
+        signal: requestSignal,
       },
     );
     if (response.status !== 206) {
@@ -76,10 +72,7 @@ async function fetchChunk(
     const chunk = new Uint8Array(await response.arrayBuffer());
     if (chunk.length === 0) throw new Error(`The range at offset ${offset} is empty`);
     return chunk;
-  } finally {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', abortRequest);
-  }
+  });
 }
 
 function throwStorageError(cause: unknown): never {

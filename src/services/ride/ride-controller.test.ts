@@ -1,4 +1,5 @@
 import { FAKE_ORIGIN } from '../../../test/fakes/fake-router.ts';
+import { setAppState } from '../../../test/set-app-state.ts';
 import { createFakePlan, rideAlong } from '../../../test/test-ride.ts';
 import { startTestRuntime } from '../../../test/test-runtime.ts';
 import { JOURNAL_PATH } from './ride-journal.ts';
@@ -18,6 +19,29 @@ const getRideState = ({ runtime }) => runtime.store.getState().ride;
 const spyOnSaveTrip = ({ runtime }) => jest.spyOn(runtime.trips, 'saveTrip');
 const emitFix = ({ services: { location } }, delayMs, fields) =>
   location.emitFix({ ...location.lastFix, t: location.lastFix.t + delayMs, ...fields });
+
+describe('a ride in the background', () => {
+  async function rideInBackground() {
+    const app = await startRide(createFakePlan());
+    setAppState('background');
+    await rideAlong(app, '0,0 0,100');
+    return app;
+  }
+
+  it('publishes no fix to the screens', async () => {
+    const app = await rideInBackground();
+
+    expect(getRideState(app).active.pose).toBeUndefined();
+  });
+
+  it('publishes its progress on the return to the foreground', async () => {
+    const app = await rideInBackground();
+
+    setAppState('active');
+
+    expect(getRideState(app).active.progress.progressM).toBeCloseTo(100, 0);
+  });
+});
 
 describe('guidance without a screen', () => {
   it('speaks a whole route', async () => {

@@ -6,6 +6,7 @@ import type { RuntimeBase, RuntimeProcess } from '../../runtime/runtime-base.ts'
 import { finishRide, setInterruptedRide, setTrackingMode } from '../../store/ride/ride-slice.ts';
 import { watchState } from '../../store/watch-state.ts';
 import { logError } from '../../utils/log-error.ts';
+import { subscribeToResume } from '../connectivity/subscribe-to-resume.ts';
 import type { RoutePlanner } from '../routing/route-planner.ts';
 import type { TripLibrary } from '../trips/trip-library.ts';
 import { createRideRecord, RideJournal, type RideRecord } from './ride-journal.ts';
@@ -25,21 +26,24 @@ export class RideController implements RuntimeProcess {
   private readonly listeners = new Set<(update: RideUpdate) => void>();
   private session?: RideSession;
   private interruptedRecord?: RideRecord;
-  private stopWatchingVoice?: () => void;
+  private subscriptions: (() => void)[] = [];
 
   constructor(private readonly dependencies: Dependencies) {
     this.journal = new RideJournal(dependencies.services.files);
   }
 
   async start(): Promise<void> {
-    const { store } = this.dependencies;
+    const { store, services } = this.dependencies;
     // The system keeps a location task registered after its process was killed.
     await this.stopTracking();
-    this.stopWatchingVoice = watchState(
-      store,
-      (state) => state.settings.voice,
-      () => this.session?.stopSpeech(),
-    );
+    this.subscriptions = [
+      watchState(
+        store,
+        (state) => state.settings.voice,
+        () => this.session?.stopSpeech(),
+      ),
+      subscribeToResume(services.connectivity, () => this.session?.publishState()),
+    ];
 
     this.interruptedRecord = await this.journal.readRecord();
     if (!this.interruptedRecord) return;
@@ -49,7 +53,7 @@ export class RideController implements RuntimeProcess {
   }
 
   stop(): void {
-    this.stopWatchingVoice?.();
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.session?.stop();
     this.session = undefined;
   }

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { toLatLng, type LatLng } from '../../../core/geo/lat-lng.ts';
 import { updateMotion, type Motion } from '../../../core/guidance/motion.ts';
 import type { RiderPose } from '../../../core/guidance/route-progress.ts';
@@ -80,7 +82,8 @@ export class RideSession {
     const { status, progressM = 0 } = follower?.getProgress() ?? {};
     this.recordFix(fix, progressM);
     this.voice.advance();
-    this.publishState();
+    // In the background, Android queues every view update and replays them all at unlock.
+    if (AppState.currentState !== 'background') this.publishState();
 
     const routeProgress =
       follower && status === 'on-route' ? { line: follower.route.line, progressM } : undefined;

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { startTestRuntime, type TestRuntime } from '../../../test/test-runtime.ts';
+import { ACTIVITY_KEYS } from '../../api/activity-keys.ts';
 
 const EMAIL = 'aino@example.com';
 
@@ -102,6 +103,15 @@ describe("an account's cached data", () => {
     await session.signOut();
 
     expect(queryClient.getQueryData(['private'])).toBeUndefined();
+  });
+
+  it('is cleared at the next sign-in if a kill left it in the cache', async () => {
+    const { runtime, server } = await startTestRuntime();
+    runtime.queryClient.setQueryData(ACTIVITY_KEYS.trips, 'data');
+
+    await runtime.session.signIn(server.accounts.createSession({}));
+
+    expect(runtime.queryClient.getQueryData(ACTIVITY_KEYS.trips)).toBeUndefined();
   });
 
   it.each([

@@ -1,3 +1,4 @@
+import { resetActivity } from '../../api/activity-keys.ts';
 import { readData, type Schemas } from '../../api/api-client.ts';
 import { ApiError, NetworkError } from '../../api/api-errors.ts';
 import type { RuntimeBase, RuntimeProcess } from '../../runtime/runtime-base.ts';
@@ -59,10 +60,13 @@ export class SessionManager implements RuntimeProcess {
 
   async signIn({ token, user }: Schemas['SessionDto']): Promise<void> {
     const { services, store, queryClient } = this.dependencies;
-    if (selectOwnerId(store.getState()) !== user.id) await this.clearAccount({ isDeleted: false });
+    const isOtherAccount = selectOwnerId(store.getState()) !== user.id;
+    if (isOtherAccount) await this.clearAccount({ isDeleted: false });
 
     await services.tokenStorage.writeToken(token);
     this.token = token;
+    // A kill just after a sign-out leaves that account's trips in the stored query cache.
+    if (isOtherAccount) void resetActivity(queryClient);
     store.dispatch(setUser(user));
     void queryClient.invalidateQueries();
   }

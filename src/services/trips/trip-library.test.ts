@@ -61,6 +61,21 @@ describe('TripLibrary', () => {
     expect([listWrites(app), await listFiles(app)]).toEqual([[], []]);
   });
 
+  it('removes a trip from the server that was deleted during its upload', async () => {
+    const { runtime, server } = await startTestRuntime({ user: {} });
+    const deletedId = new Promise((resolve) =>
+      server.router.handle('delete', '/v1/trips/{id}', ({ params }) => resolve(params.id)),
+    );
+    server.router.handle('put', '/v1/trips/{id}', async () => {
+      await runtime.trips.deleteTrip(TRIP.id);
+      return server.trips.addTrip(TRIP);
+    });
+
+    await runtime.trips.saveTrip(TRIP);
+
+    expect(await deletedId).toBe(TRIP.id);
+  });
+
   it('erases an unsent trip with its deleted account', async () => {
     const app = await saveTripOffline();
 

@@ -61,6 +61,9 @@ export class TripLibrary {
     if (!body) return;
 
     const trip = await readData(api.PUT('/v1/trips/{id}', { params: { path: { id } }, body }));
+    const wasDeletedDuringUpload = (await services.files.getSize(getUploadPath(id))) === undefined;
+    if (wasDeletedDuringUpload) return this.deleteTrip(id);
+
     await services.files.remove(getUploadPath(id));
     await queryClient.cancelQueries({ queryKey: getTripKey(id) });
     // After a sign-out during the upload, the cache belongs to someone else.

@@ -51,7 +51,6 @@ export const hazards = {
     sent: 'Thanks for looking out for other riders.',
     queued: 'Saved. It will be sent when you’re back online.',
     discardTitle: 'Discard this report?',
-    discardMessage: 'Your note will be lost.',
   },
   picker: { title: 'Move the map to place the pin', confirm: 'Use this spot' },
   duplicate: {

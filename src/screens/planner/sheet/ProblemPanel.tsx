@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText.tsx';
 import { Button } from '../../../components/ui/Button.tsx';
 import { IconCircle } from '../../../components/ui/IconCircle.tsx';
+import { useAnnouncement } from '../../../hooks/common/useAnnouncement.ts';
 import type { PlanProblem } from '../../../hooks/planner/usePlanProblem.ts';
 import { spacing } from '../../../theme/metrics.ts';
 
@@ -13,9 +14,10 @@ interface Props {
 
 export function ProblemPanel({ problem }: Props): ReactElement {
   const { icon, title, message, secondaryAction } = problem;
+  useAnnouncement(title);
 
   return (
-    <View role="alert" aria-live="polite" style={styles.panel}>
+    <View role="alert" style={styles.panel}>
       <IconCircle icon={icon} tone="warning" size={48} />
       <View style={styles.text}>
         <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>

@@ -4,9 +4,7 @@ import type { RiskReason } from '../../../../core/graph/risk-reason.ts';
 import type { HardStretch } from '../../../../core/routing/route.ts';
 import { i18n } from '../../../i18n/i18n.ts';
 import type { Units } from '../../../store/settings/settings.ts';
-import { formatSpeed } from '../../../utils/format-distance.ts';
-
-const KPH_PER_MPS = 3.6;
+import { formatSpeed, KPH_PER_MPS } from '../../../utils/format-distance.ts';
 
 export function getHardStretchName({ kind, streetName }: HardStretch): string {
   if (kind === 'stretch') return streetName ?? i18n.t('planner.stretches.unnamed');

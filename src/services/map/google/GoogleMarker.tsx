@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import type { MapMarker } from '../map-adapter.ts';
 import { toCoordinate } from './google-geometry.ts';
 
-/** Long enough for the view's icon font to load. */
+/** Long enough for the view to be laid out and drawn. */
 const RASTERIZATION_PERIOD_MS = 750;
 const CENTER = { x: 0.5, y: 0.5 };
 
@@ -29,7 +30,8 @@ export function GoogleMarker({ marker }: { marker: MapMarker }): ReactElement {
       stopPropagation
       onPress={() => onPress?.()}
     >
-      {view}
+      {/* The bitmap is sized by the first native child, which must not be flattened away. */}
+      <View collapsable={false}>{view}</View>
     </Marker>
   );
 }
