@@ -46,7 +46,7 @@ async function overrideRoutes(page: Page, fields: object, status?: number): Prom
 export const plannerScenarios: ScreenScenarios = {
   'Route Planner with its options and stops': async ({ page, checkState }) => {
     await openApp(page);
-    await planRouteTo(page, 'Bulevardi');
+    await planRouteTo(page, 'Liisankatu');
     await checkState('planner-collapsed', page.getByText(/the fast route$/));
     await getButton(page, 'Details').click();
     await checkState('planner-expanded', page.getByRole('list', { name: 'Traffic risk' }));

@@ -44,7 +44,8 @@ export function RouteSheet({ planner, route, problem, highlight, layout }: Props
   useAnimatedReaction(
     () => animatedIndex.get(),
     (index, previousIndex) => {
-      if (index !== previousIndex && Number.isInteger(index)) {
+      const wasBetweenSnapPoints = previousIndex !== null && previousIndex > 0 && previousIndex < 1;
+      if (wasBetweenSnapPoints && Number.isInteger(index)) {
         scheduleOnRN(setIsExpanded, index === 1);
       }
     },
@@ -97,6 +98,7 @@ export function RouteSheet({ planner, route, problem, highlight, layout }: Props
       activeOffsetY={[-spacing.sm, spacing.sm]}
       handleStyle={styles.handle}
       animatedIndex={animatedIndex}
+      onChange={(index) => setIsExpanded(index === 1)}
     >
       <BottomSheetFlatList
         ref={listRef}
