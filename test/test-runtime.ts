@@ -37,3 +37,9 @@ export async function startTestRuntime(options: TestRuntimeOptions = {}): Promis
   if (options.user) await runtime.session.signIn(server.accounts.createSession(options.user));
   return { runtime, server, services };
 }
+
+/** Simulates a kill and a launch on the same phone. */
+export function restartApp({ runtime, server, services }: TestRuntime): Promise<TestRuntime> {
+  runtime.stop();
+  return startTestRuntime({ server, services });
+}

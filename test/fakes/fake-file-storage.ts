@@ -5,7 +5,7 @@ import type { FileStorage } from '../../src/services/files/file-storage.ts';
 
 export const FAKE_FILE_SCHEME = 'fake-file';
 
-export interface ByteStore {
+interface ByteStore {
   get: (path: string) => Promise<Uint8Array | undefined>;
   update: (path: string, updater: (bytes?: Uint8Array) => Uint8Array) => Promise<void>;
   delMany: (paths: string[]) => Promise<void>;

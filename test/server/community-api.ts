@@ -9,7 +9,7 @@ import type { TripsApi } from './trips-api.ts';
 
 type Post = Schemas['PostDto'];
 
-export const FAKE_NEIGHBOURHOOD = {
+const FAKE_NEIGHBOURHOOD = {
   id: 'helsinki.kluuvi',
   name: 'Kluuvi',
   regionId: 'helsinki',

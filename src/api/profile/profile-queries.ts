@@ -11,7 +11,7 @@ import { PERSISTED_QUERY_OPTIONS } from '../query-persister.ts';
 /** About a kilometre, which is enough to order neighbourhoods. */
 const POSITION_DECIMAL_COUNT = 2;
 
-export type Progress = Schemas['ProgressDto'];
+type Progress = Schemas['ProgressDto'];
 export type Badge = Schemas['BadgeDto'];
 
 export function useProgress(): UseQueryResult<Progress> {

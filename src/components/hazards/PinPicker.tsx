@@ -37,7 +37,8 @@ export function PinPicker({ initialPosition, onFinish }: Props): ReactElement {
   return (
     <SheetPortal>
       <View role="dialog" aria-modal aria-label={t('hazards.picker.title')} style={styles.picker}>
-        <View style={styles.map}>
+        {/* Under the status bar, MapLibre on iOS would shift its centre away from the pin. */}
+        <View style={[styles.map, { marginTop: insets.top }]}>
           <CityMap camera={camera} onViewportChange={({ center }) => setPosition(center)} />
           <View style={styles.pin}>
             <MapPin
@@ -48,7 +49,7 @@ export function PinPicker({ initialPosition, onFinish }: Props): ReactElement {
             />
             <View style={styles.stem} />
           </View>
-          <View style={[styles.header, { top: insets.top + spacing.sm }]}>
+          <View style={styles.header}>
             <IconButton icon="chevron-back" label={t('actions.back')} onPress={onFinish} />
             <AppText role="heading" weight="600" style={styles.title}>
               {t('hazards.picker.title')}
@@ -76,6 +77,7 @@ const useStyles = defineStyles((palette) => ({
   stem: { width: 3, height: STEM_HEIGHT, borderRadius: radii.full, backgroundColor: palette.text },
   header: {
     position: 'absolute',
+    top: spacing.sm,
     left: spacing.lg,
     right: spacing.lg,
     flexDirection: 'row',

@@ -1,18 +1,13 @@
 import { FAKE_ORIGIN } from '../../../test/fakes/fake-router.ts';
 import { setAppState } from '../../../test/set-app-state.ts';
 import { createFakePlan, rideAlong } from '../../../test/test-ride.ts';
-import { startTestRuntime } from '../../../test/test-runtime.ts';
+import { restartApp, startTestRuntime } from '../../../test/test-runtime.ts';
 import { JOURNAL_PATH } from './ride-journal.ts';
 
 async function startRide(plan, options) {
   const app = await startTestRuntime(options);
   await app.runtime.ride.startRide(plan);
   return app;
-}
-
-function restartApp({ runtime, services }) {
-  runtime.stop();
-  return startTestRuntime({ services });
 }
 
 const getRideState = ({ runtime }) => runtime.store.getState().ride;

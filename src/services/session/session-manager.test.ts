@@ -1,18 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { startTestRuntime, type TestRuntime } from '../../../test/test-runtime.ts';
+import { restartApp, startTestRuntime, type TestRuntime } from '../../../test/test-runtime.ts';
 import { ACTIVITY_KEYS } from '../../api/activity-keys.ts';
 
 const EMAIL = 'aino@example.com';
 
 const startSignedIn = () => startTestRuntime({ user: { id: 'aino', email: EMAIL } });
 const getUser = ({ runtime }: TestRuntime) => runtime.store.getState().session.user;
-
-function restartApp({ runtime, server, services }: TestRuntime) {
-  runtime.stop();
-  return startTestRuntime({ server, services });
-}
 
 async function expireSession({ runtime, server }: TestRuntime) {
   server.accounts.usersByToken.clear();

@@ -26,7 +26,7 @@ export interface ActiveRide {
 }
 
 /** A ride that an earlier process did not end. */
-export interface InterruptedRide extends TrackMeasures {
+interface InterruptedRide extends TrackMeasures {
   destinationName?: string;
 }
 
