@@ -16,7 +16,8 @@ export class ProgressRepository {
   listCountedRides(userId: string): Promise<CountedRide[]> {
     return this.database.query(
       `SELECT id, ended_at AS "endedAt", local_date AS "localDate", time_zone AS "timeZone",
-         counted_distance_m AS "countedDistanceM", climb_m AS "climbM",
+         counted_distance_m AS "countedDistanceM",
+         climb_m::real * counted_distance_m / distance_m AS "climbM",
          safety_score AS "safetyScore"
        FROM trips WHERE user_id = $1 AND counted_distance_m > 0 ORDER BY local_date, started_at`,
       [userId],

@@ -108,6 +108,12 @@ export class TripsRepository {
     ]);
   }
 
+  async clearStreetKeys(id: string): Promise<void> {
+    await this.database.query("UPDATE trip_geometries SET street_keys = '{}' WHERE trip_id = $1", [
+      id,
+    ]);
+  }
+
   async deleteTrip(id: string): Promise<void> {
     await this.database.query('DELETE FROM trips WHERE id = $1', [id]);
   }

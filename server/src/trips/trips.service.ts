@@ -39,7 +39,10 @@ export class TripsService {
       await this.repository.insertTrip(trip);
       const countedTrip = await this.recountTrip(userId, id);
       await this.progress.updateStreak(userId);
-      await this.heatmap.addRide(userId, heatmapStreets);
+      // A second recording of one ride, or a drive, adds no ride to the streets.
+      const isMostlyCounted = countedTrip.countedDistanceM >= countedTrip.distanceM / 2;
+      if (isMostlyCounted) await this.heatmap.addRide(userId, heatmapStreets);
+      else await this.repository.clearStreetKeys(id);
       return countedTrip;
     });
   }

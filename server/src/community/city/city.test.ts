@@ -123,6 +123,15 @@ describe('GET /v1/leaderboard', () => {
 });
 
 describe('GET /v1/regions/{id}/dashboard', () => {
+  it('counts two recordings of one ride once in the heatmap', async () => {
+    const { rider } = await uploadGroupRide(5);
+    const { heatmap } = await getDashboard();
+
+    await uploadSampleTrip(rider);
+
+    expect((await getDashboard()).heatmap[0]).toEqual(heatmap[0]);
+  });
+
   it('counts the region’s rides by its own days', async () => {
     const rider = await server.createRider();
     await uploadTrip(rider);
