@@ -78,6 +78,7 @@ describe('POST /v1/routes', () => {
     ['mode', 'scenic'],
     ['avoidUnpaved', 'yes'],
     ['departAt', 'tonight'],
+    ['departAt', '2026-02-03T12:00:00'],
     ['departAt', '2026-02-30T12:00:00Z'],
     ['stops', Array(6).fill(ORIGIN)],
     ['stops', [[]]],

@@ -10,6 +10,7 @@ import {
   IsNumber,
   IsObject,
   IsOptional,
+  IsRFC3339,
   Max,
   Min,
   ValidateNested,
@@ -57,9 +58,10 @@ export class RouteRequestDto implements RouteRequest {
   @IsBoolean()
   avoidUnpaved!: boolean;
 
-  /** ISO 8601. Without it the route is planned for daylight. */
+  /** RFC 3339, with its offset. Without it the route is planned for daylight. */
   @IsOptional()
   @IsISO8601({ strict: true })
+  @IsRFC3339()
   departAt?: string;
 
   /** Visited in order between origin and destination. */
@@ -93,8 +95,9 @@ export class RouteRequestDto implements RouteRequest {
   @IsNumber()
   heading?: number;
 
-  /** ISO 8601. Set by a reroute, so that a ride that began on Cool finishes on Cool. */
+  /** RFC 3339. Set by a reroute, so that a ride that began on Cool finishes on Cool. */
   @IsOptional()
   @IsISO8601({ strict: true })
+  @IsRFC3339()
   rideStartedAt?: string;
 }
