@@ -23,6 +23,8 @@ export async function createApplication(
   });
   app.use(helmet());
   app.use(disableCaching);
+  // An uncached response has no use for the hash of its body.
+  app.set('etag', false);
   // The fastest level: a route takes less than half the time to compress, for slightly more bytes.
   app.use(compression({ level: 1 }));
   app.useBodyParser('json', {

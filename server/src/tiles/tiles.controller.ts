@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { Controller, Get, HttpStatus, Param, Res } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
@@ -32,6 +34,7 @@ export class TilesController {
     response
       .type(TILE_CONTENT_TYPE)
       .set({ 'Content-Encoding': 'gzip', 'Cache-Control': 'public, max-age=3600' })
+      .set('ETag', `"${hash('md5', tile.data)}"`)
       .send(tile.data);
   }
 }
