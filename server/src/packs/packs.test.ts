@@ -65,15 +65,13 @@ describe('GET /v1/packs/{id}/versions/{md5}', () => {
   const pack = { id: 'large', md5: hash('md5', bytes) };
 
   beforeAll(() =>
-    server.app
-      .get(PacksRepository)
-      .insertPack('helsinki', {
-        id: pack.id,
-        name: 'Large',
-        districts: [],
-        bbox: [0, 0, 1, 1],
-        bytes,
-      }),
+    server.app.get(PacksRepository).insertPack('helsinki', {
+      id: pack.id,
+      name: 'Large',
+      districts: [],
+      bbox: [0, 0, 1, 1],
+      bytes,
+    }),
   );
 
   it.each([
