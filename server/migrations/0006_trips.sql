@@ -21,7 +21,6 @@ CREATE TABLE trips (
 );
 
 CREATE INDEX trips_by_user ON trips (user_id, started_at, id) INCLUDE (counted_distance_m);
-CREATE INDEX trips_by_region ON trips (region_id, started_at) INCLUDE (counted_distance_m);
 
 -- The large values of a trip, kept apart so that totals scan narrow rows.
 CREATE TABLE trip_geometries (

@@ -48,10 +48,10 @@ export class CityRepository {
       `SELECT date, "rideCount", "distanceM"
        FROM unnest($2::date[], $3::timestamptz[], $4::timestamptz[]) AS days (date, starts, ends),
        LATERAL (
-         SELECT count(*)::integer AS "rideCount", ${TOTAL_DISTANCE_M} AS "distanceM"
-         FROM trips
-         WHERE region_id = $1 AND started_at >= starts AND started_at < ends
-           AND counted_distance_m > 0
+         SELECT coalesce(sum(ride_count), 0)::integer AS "rideCount",
+           ${TOTAL_DISTANCE_M} AS "distanceM"
+         FROM region_totals
+         WHERE region_id = $1 AND quarter_hour >= starts AND quarter_hour < ends
        ) totals
        ORDER BY date`,
       [

@@ -145,6 +145,30 @@ describe('GET /v1/regions/{id}/dashboard', () => {
     });
   });
 
+  it('counts two recordings of one ride once', async () => {
+    const { rider } = await uploadGroupRide(1);
+
+    await uploadSampleTrip(rider);
+
+    expect((await getDashboard()).rideCountToday).toBe(1);
+  });
+
+  it('subtracts a deleted trip', async () => {
+    const { rider, trip } = await uploadGroupRide(1);
+
+    await rider.request.delete(`/v1/trips/${trip.id}`);
+
+    expect(await getDashboard()).toMatchObject({ rideCountToday: 0, distanceThisWeekM: 0 });
+  });
+
+  it('subtracts the trips of a deleted account', async () => {
+    const { rider } = await uploadGroupRide(3);
+
+    await rider.request.delete('/v1/me');
+
+    expect((await getDashboard()).rideCountToday).toBe(2);
+  });
+
   it('counts the region’s active hazards', async () => {
     const rider = await server.createRider();
     await createResource(rider, 'hazards', { type: 'glass', lat: 60.17, lng: 24.945 });
