@@ -1,3 +1,4 @@
+import { ValueTable } from '../binary/value-table.ts';
 import { measureBearing } from '../geo/distance.ts';
 import { getPointAtOffset, measurePolyline, type MeasuredPolyline } from '../geo/polyline.ts';
 import { getSegmentPoints } from './points.ts';
@@ -24,18 +25,6 @@ const MAX_UINT16 = 0xffff;
 interface SegmentTables extends Pick<GraphMetadata, 'names' | 'reasonSets'> {
   columns: SegmentColumns;
   nodeCount: number;
-}
-
-/** Numbers distinct values in the order of their first use. */
-class ValueTable<Value> {
-  readonly values: Value[] = [];
-  private readonly indexes = new Map<unknown, number>();
-
-  getIndex(value: Value, key: unknown = value): number {
-    const index = this.indexes.get(key) ?? this.values.push(value) - 1;
-    this.indexes.set(key, index);
-    return index;
-  }
 }
 
 /** Renumbers the nodes in the order of `segments`, so that they share its locality. */

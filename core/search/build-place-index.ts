@@ -1,5 +1,6 @@
-import { memoize } from 'es-toolkit';
+import { flatMap, flatten, memoize } from 'es-toolkit';
 
+import { ValueTable } from '../binary/value-table.ts';
 import { COORDINATE_SCALE, FRACTION_SCALE, TOKEN_ROLES, type PlaceIndex } from './place-index.ts';
 import type { PlaceCatalog, PlaceRecord } from './place-record.ts';
 import { PLACE_KINDS } from './place.ts';
@@ -12,18 +13,14 @@ interface Posting {
 }
 
 export function buildPlaceIndex({ records, isNumberFirst }: PlaceCatalog): PlaceIndex {
-  const textIds = new Map<string, number>();
-  function getTextId(text = ''): number {
-    const id = textIds.get(text) ?? textIds.size;
-    textIds.set(text, id);
-    return id;
-  }
+  const texts = new ValueTable<string>();
+  const getTextId = (text = ''): number => texts.getIndex(text);
 
-  const addresses = records.flatMap((record) => record.addresses ?? []);
+  const addresses = flatMap(records, (record) => record.addresses ?? []);
   const postingsByToken = collectPostings(records);
   const tokens = [...postingsByToken.keys()].sort();
   const postingLists = tokens.map((token) => postingsByToken.get(token) ?? []);
-  const postings = postingLists.flat();
+  const postings = flatten(postingLists);
 
   return {
     isNumberFirst,
@@ -43,7 +40,7 @@ export function buildPlaceIndex({ records, isNumberFirst }: PlaceCatalog): Place
     postingPlaces: new Uint32Array(postings.map(({ placeIndex }) => placeIndex)),
     postingRoles: new Uint8Array(postings.map(({ role }) => role)),
     postingShares: new Uint8Array(postings.map(({ share }) => share * FRACTION_SCALE)),
-    texts: [...textIds.keys()],
+    texts: texts.values,
   };
 }
 
@@ -53,9 +50,10 @@ function collectPostings(records: PlaceRecord[]): Map<string, Posting[]> {
 
   records.forEach(({ name, aliases = [], keywords = [] }, placeIndex) => {
     function addPosting(token: string, role: number, share: number): void {
-      const postings = postingsByToken.get(token) ?? [];
-      postings.push({ placeIndex, role, share });
-      postingsByToken.set(token, postings);
+      const posting = { placeIndex, role, share };
+      const postings = postingsByToken.get(token);
+      if (postings) postings.push(posting);
+      else postingsByToken.set(token, [posting]);
     }
 
     function addName(words: string[], startRole: number, wordRole: number): void {
@@ -71,7 +69,7 @@ function collectPostings(records: PlaceRecord[]): Map<string, Posting[]> {
     for (const alias of aliases) {
       addName(tokenizeRepeatedText(alias), TOKEN_ROLES.alias, TOKEN_ROLES.alias);
     }
-    for (const token of new Set(keywords.flatMap((keyword) => tokenizeRepeatedText(keyword)))) {
+    for (const token of new Set(flatMap(keywords, (keyword) => tokenizeRepeatedText(keyword)))) {
       addPosting(token, TOKEN_ROLES.keyword, 0);
     }
   });

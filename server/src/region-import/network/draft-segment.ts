@@ -1,7 +1,9 @@
+import { compact, flatMap } from 'es-toolkit';
+
 import { measurePolyline } from '../../../../core/geo/polyline.ts';
 import type { DirectedAttributes, NetworkSegment } from '../../../../core/graph/street-network.ts';
 import { getPoints, type NodeCoordinates } from '../osm/osm-extract.ts';
-import { DIRECTIONS, reverseDirection } from '../tags/direction.ts';
+import { reverseDirection } from '../tags/direction.ts';
 import { getFerryDurationS } from '../tags/ferry-duration.ts';
 import type { WayProperties } from '../tags/way-profile.ts';
 import { getEndNode } from './adjacency.ts';
@@ -24,7 +26,7 @@ export function createDraftSegment(
 ): DraftSegment {
   const [first, last] = [chain[0], chain[chain.length - 1]];
   const { properties } = first.link.profile;
-  const nodeIndexes = chain.flatMap((each) =>
+  const nodeIndexes = flatMap(chain, (each) =>
     getTravelledNodes(each).slice(each === first ? 0 : 1),
   );
   return {
@@ -50,9 +52,7 @@ export function createDraftSegment(
 /** Returns the directions whose risk can change. A pushed direction keeps its fixed risk. */
 export function listRiddenAttributes(segment: NetworkSegment): DirectedAttributes[] {
   if (segment.wayKind === 'ferry') return [];
-  return DIRECTIONS.flatMap((direction) => segment[direction] ?? []).filter(
-    ({ isPushed }) => !isPushed,
-  );
+  return compact([segment.forward, segment.backward]).filter(({ isPushed }) => !isPushed);
 }
 
 export function isOnGround({ properties }: DraftSegment): boolean {

@@ -10,7 +10,7 @@ const NONE = -1;
  * links' nodes without gaps.
  */
 export class LinkSearch {
-  private readonly linkCosts: Float64Array;
+  readonly linkCosts: Float64Array;
   private readonly arcStarts: Int32Array;
   // The arcs that leave a vertex form a linked list.
   private readonly firstArcs: Int32Array;
@@ -65,7 +65,7 @@ export class LinkSearch {
 
   /** Searches the arcs that are 1 in `usableArcs`, and returns whether it reached `goalVertex`. */
   runSearch(
-    startVertices: Iterable<number>,
+    startVertices: number[],
     usableArcs: Uint8Array,
     { goalVertex = NONE, maxCost = Infinity } = {},
   ): boolean {
@@ -80,8 +80,8 @@ export class LinkSearch {
         const cost = this.costs[vertex] + this.linkCosts[getLinkIndex(arc)];
         if (cost > maxCost) continue;
         const endVertex = this.arcStarts[isForwardArc(arc) ? arc + 1 : arc - 1];
-        if (endVertex === goalVertex) return true;
         this.relaxVertex(endVertex, cost, arc);
+        if (endVertex === goalVertex) return true;
       }
     }
     return false;
@@ -96,7 +96,7 @@ export class LinkSearch {
   }
 }
 
-export function getLinkIndex(arc: number): number {
+function getLinkIndex(arc: number): number {
   return arc >> 1;
 }
 

@@ -1,5 +1,7 @@
+import { flatMap } from 'es-toolkit';
+
 import { isOneOf } from '../osm/osm-tags.ts';
-import { getLinkIndex, LinkSearch } from './link-search.ts';
+import { LinkSearch } from './link-search.ts';
 import { isRideable, type Link } from './link.ts';
 
 // Costs are weighted metres, between those of the Fast and the Safe mode.
@@ -35,12 +37,16 @@ export function selectLinks(links: Link[]): Link[] {
     return selectedArcs[index * 2] === 1 || selectedArcs[index * 2 + 1] === 1;
   }
 
+  function isTwoWay(index: number): boolean {
+    return selectedArcs[index * 2] === 1 && selectedArcs[index * 2 + 1] === 1;
+  }
+
   function isRedundant({ fromVertex, toVertex, cost }: Shortcut): boolean {
     const maxCost = cost + MIN_SAVED_COST;
-    return (
-      search.runSearch([fromVertex], selectedArcs, { goalVertex: toVertex, maxCost }) &&
-      search.runSearch([toVertex], selectedArcs, { goalVertex: fromVertex, maxCost })
-    );
+    const hasPath = (startVertex: number, goalVertex: number): boolean =>
+      search.runSearch([startVertex], selectedArcs, { goalVertex, maxCost });
+    if (!hasPath(fromVertex, toVertex)) return false;
+    return search.tracePath(toVertex).linkIndexes.every(isTwoWay) || hasPath(toVertex, fromVertex);
   }
 
   links.forEach((link, index) => {
@@ -52,6 +58,8 @@ export function selectLinks(links: Link[]): Link[] {
       !isSelected(index) && (hasSteps || !isSteps(links[index]));
     const shortcuts = [...findShortcuts(search, links, isSelected, isCandidate)]
       .filter(({ linkIndexes }) => linkIndexes.some((index) => isSteps(links[index])) === hasSteps)
+      // Most are redundant from the start, and are tested faster while still in link order.
+      .filter((shortcut) => !isRedundant(shortcut))
       .sort((a, b) => a.cost - b.cost);
     for (const shortcut of shortcuts) {
       if (!isRedundant(shortcut)) shortcut.linkIndexes.forEach(selectLink);
@@ -68,14 +76,17 @@ function* findShortcuts(
   isCandidate: (linkIndex: number) => boolean,
 ): Generator<Shortcut> {
   const linkIndexes = links.map((_, index) => index);
+  const candidates = linkIndexes.filter(isCandidate);
+  const candidateArcs = new Uint8Array(links.length * 2);
+  for (const index of candidates) candidateArcs[index * 2] = candidateArcs[index * 2 + 1] = 1;
   search.runSearch(
-    linkIndexes.filter(isSelected).flatMap((index) => search.getLinkVertices(index)),
-    new Uint8Array(links.length * 2).map((_, arc) => Number(isCandidate(getLinkIndex(arc)))),
+    flatMap(linkIndexes.filter(isSelected), (index) => search.getLinkVertices(index)),
+    candidateArcs,
   );
 
-  for (const index of linkIndexes.filter(isCandidate)) {
+  for (const index of candidates) {
     const [from, to] = search.getLinkVertices(index);
-    const cost = search.getCost(from) + getLinkCost(links[index]) + search.getCost(to);
+    const cost = search.getCost(from) + search.linkCosts[index] + search.getCost(to);
     if (cost === Infinity) continue;
     const [head, tail] = [search.tracePath(from), search.tracePath(to)];
     if (head.startVertex === tail.startVertex) continue;

@@ -26,10 +26,8 @@ export function splitWays(extract: OsmExtract, country: Country, createNode: () 
   const getNode = (nodeIndex: number): number =>
     barriers.has(nodeIndex) ? createNode() : nodeIndex;
 
-  // Most ways repeat the tags of another, so they share its profile.
-  const getProfile = memoize((tags: OsmTags) => createWayProfile(tags, country), {
-    getCacheKey: (tags) => JSON.stringify(tags),
-  });
+  // Most ways share the tags object of another, so they share its profile.
+  const getProfile = memoize((tags: OsmTags) => createWayProfile(tags, country));
 
   const links: Link[] = [];
   for (const way of ways) {

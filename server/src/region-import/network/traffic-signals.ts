@@ -4,8 +4,7 @@ import { measureDistanceM } from '../../../../core/geo/distance.ts';
 import type { LatLng } from '../../../../core/geo/lat-lng.ts';
 import type { NodeCoordinates, OsmExtract, OsmNode } from '../osm/osm-extract.ts';
 import { isOneOf } from '../osm/osm-tags.ts';
-import type { RadiusSearch } from '../spatial/box-index.ts';
-import { indexPoints } from '../spatial/point-index.ts';
+import { indexPoints, type RadiusSearch } from '../spatial/point-index.ts';
 import { reverseDirection } from '../tags/direction.ts';
 import type { Adjacency } from './adjacency.ts';
 import { getTravelledNodes, type DirectedLink } from './chain-links.ts';
@@ -51,12 +50,14 @@ export class TrafficSignals {
 
   /** Returns the signals that stop a rider on `chain`, except one at its first node. */
   private listSignals(chain: DirectedLink[]): OsmNode[] {
-    return chain.flatMap((directedLink) =>
-      getTravelledNodes(directedLink)
-        .slice(1)
-        .flatMap((nodeIndex) => this.signalsByNodeIndex.get(nodeIndex) ?? [])
-        .filter((signal) => this.stopsRider(signal, directedLink)),
-    );
+    const signals: OsmNode[] = [];
+    for (const directedLink of chain) {
+      for (const nodeIndex of getTravelledNodes(directedLink).slice(1)) {
+        const signal = this.signalsByNodeIndex.get(nodeIndex);
+        if (signal && this.stopsRider(signal, directedLink)) signals.push(signal);
+      }
+    }
+    return signals;
   }
 
   /** Returns the links that lead straight into `exit`, over the width of a junction. */

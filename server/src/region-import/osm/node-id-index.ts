@@ -1,6 +1,8 @@
 export const MISSING_NODE = -1;
 
 const GOLDEN_RATIO_HASH = 0x9e3779b1;
+/** This many consecutive ids take adjacent slots, so the nodes of a way share cache lines. */
+const RUN_LENGTH = 8;
 
 /**
  * Returns a lookup from a node id to its index in `nodeIds`, or `MISSING_NODE`.
@@ -9,11 +11,13 @@ const GOLDEN_RATIO_HASH = 0x9e3779b1;
 export function indexNodeIds(nodeIds: ArrayLike<number>): (nodeId: number) => number {
   const bitCount = Math.ceil(Math.log2(nodeIds.length * 1.5 + 2));
   const slots = new Int32Array(2 ** bitCount).fill(MISSING_NODE);
+  const slotMask = slots.length - 1;
 
   function findSlot(nodeId: number): number {
-    let slot = Math.imul(nodeId, GOLDEN_RATIO_HASH) >>> (32 - bitCount);
+    const runHash = Math.imul(nodeId / RUN_LENGTH, GOLDEN_RATIO_HASH) >>> (32 - bitCount);
+    let slot = (runHash + (nodeId & (RUN_LENGTH - 1))) & slotMask;
     while (slots[slot] !== MISSING_NODE && nodeIds[slots[slot]] !== nodeId) {
-      slot = (slot + 1) % slots.length;
+      slot = (slot + 1) & slotMask;
     }
     return slot;
   }

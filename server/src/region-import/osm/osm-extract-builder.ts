@@ -10,7 +10,7 @@ import type {
   OsmWay,
 } from './osm-extract.ts';
 import { isOneOf, type OsmTags } from './osm-tags.ts';
-import type { NodeElement, OsmElement, RelationElement } from './read-osm-elements.ts';
+import type { NodeElement, OsmElement, RelationElement, WayElement } from './read-osm-elements.ts';
 
 const NO_TAGS: OsmTags = {};
 
@@ -22,6 +22,7 @@ export class OsmExtractBuilder {
   private readonly nodes: OsmNode[] = [];
   /** Includes the ways without tags, and negative indexes for missing nodes. */
   private readonly ways: OsmWay[] = [];
+  private readonly taggedWays: OsmWay[] = [];
   private readonly areaRelations: RelationElement[] = [];
   private readonly restrictions: OsmRestriction[] = [];
   private readonly sharedTags = new Map<string, OsmTags>();
@@ -32,9 +33,7 @@ export class OsmExtractBuilder {
     if (element.type === 'node') {
       this.addNode(element);
     } else if (element.type === 'way') {
-      const { id, refs } = element;
-      const tags = element.tags ? this.shareTags(element.tags) : NO_TAGS;
-      if (refs.length > 1) this.ways.push({ id, nodeIndexes: this.resolveNodes(refs), tags });
+      this.addWay(element);
     } else if (element.type === 'relation') {
       const type = element.tags?.type;
       if (isOneOf(type, ['multipolygon', 'boundary'])) this.areaRelations.push(element);
@@ -50,7 +49,7 @@ export class OsmExtractBuilder {
     return {
       coordinates,
       nodes: this.nodes,
-      ways: this.ways.flatMap((way) => (way.tags === NO_TAGS ? [] : removeMissingNodes(way))),
+      ways: this.taggedWays,
       multipolygons: this.assembleMultipolygons(coordinates),
       restrictions: this.restrictions,
       dataDate: this.dataDate,
@@ -66,9 +65,20 @@ export class OsmExtractBuilder {
     this.lngs.addValue(lng);
   }
 
-  /** Returns one object for equal tags. Those with a name or an address rarely repeat. */
+  private addWay({ id, refs, tags }: WayElement): void {
+    if (refs.length < 2) return;
+    const way = {
+      id,
+      nodeIndexes: this.resolveNodes(refs),
+      tags: tags ? this.shareTags(tags) : NO_TAGS,
+    };
+    this.ways.push(way);
+    if (tags) this.taggedWays.push(...removeMissingNodes(way));
+  }
+
+  /** Returns one object for equal tags. Addresses rarely repeat, nor do names except a street's. */
   private shareTags(tags: OsmTags): OsmTags {
-    if (tags.name || tags['addr:housenumber']) return tags;
+    if (tags['addr:housenumber'] || (tags.name && !tags.highway)) return tags;
     const key = JSON.stringify(tags);
     const shared = this.sharedTags.get(key);
     if (!shared) this.sharedTags.set(key, tags);

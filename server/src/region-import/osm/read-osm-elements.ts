@@ -23,6 +23,13 @@ export interface NodeElement {
   tags?: OsmTags;
 }
 
+export interface WayElement {
+  type: 'way';
+  id: number;
+  refs: number[];
+  tags?: OsmTags;
+}
+
 export interface RelationElement {
   type: 'relation';
   id: number;
@@ -33,7 +40,7 @@ export interface RelationElement {
 export type OsmElement =
   | { type?: undefined; osmosis_replication_timestamp: number }
   | NodeElement
-  | { type: 'way'; id: number; refs: number[]; tags?: OsmTags }
+  | WayElement
   | RelationElement;
 
 /** Turns the exceptions of `OSMTransform`, which would be uncaught, into stream errors. */

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { measurePolyline, slicePolyline } from '../../../../core/geo/polyline.ts';
 import type { DirectedAttributes } from '../../../../core/graph/street-network.ts';
 import { Adjacency, getDirectionFrom, getOtherNode, touchesAny } from '../network/adjacency.ts';
@@ -5,8 +7,10 @@ import type { DraftSegment } from '../network/draft-segment.ts';
 import type { Link } from '../network/link.ts';
 import type { TrafficSignals } from '../network/traffic-signals.ts';
 import { getPoints, type OsmExtract } from '../osm/osm-extract.ts';
+import type { OsmTags } from '../osm/osm-tags.ts';
 import type { Country } from '../tags/country.ts';
 import { isRoundabout, reverseDirection } from '../tags/direction.ts';
+import { getRoadClass } from '../tags/road-class.ts';
 import { createMappedReason, isBusyRoad, raiseRisk } from './way-risk.ts';
 
 const APPROACH_LENGTH_M = 50;
@@ -21,9 +25,12 @@ export function findUnsignalledCrossings(
   country: Country,
   signals: TrafficSignals,
 ): Set<number> {
+  const isHardToCross = memoize(
+    (tags: OsmTags) => isBusyRoad(tags, country) && !isRoundabout(tags),
+  );
   const busyNodes = new Set(
     extract.ways
-      .filter(({ tags }) => isBusyRoad(tags, country) && !isRoundabout(tags))
+      .filter(({ tags }) => getRoadClass(tags) && isHardToCross(tags))
       .flatMap(({ nodeIndexes }) => nodeIndexes),
   );
   const approaches = new Adjacency(

@@ -1,7 +1,7 @@
 import { listRiddenAttributes, type DraftSegment } from '../network/draft-segment.ts';
 import type { OsmExtract } from '../osm/osm-extract.ts';
 import { isOneOf, type OsmTags } from '../osm/osm-tags.ts';
-import { isMajority, sampleLine } from '../spatial/line-samples.ts';
+import { isMajority } from '../spatial/line-samples.ts';
 import { indexWays } from '../spatial/way-index.ts';
 import { getLevel } from '../tags/way-profile.ts';
 import { createMappedReason, raiseRisk } from './way-risk.ts';
@@ -20,10 +20,8 @@ export function addTramRisk(segments: DraftSegment[], { coordinates, ways }: Osm
 
   for (const segment of segments) {
     if (segment.wayKind !== 'street') continue;
-    const isAlongRails = isMajority(sampleLine(segment.points), (sample) =>
-      findRails(sample, MAX_RAIL_DISTANCE_M).some(
-        ({ way: level, isParallel }) => isParallel && level === segment.properties.level,
-      ),
+    const isAlongRails = isMajority(findRails(segment.points, MAX_RAIL_DISTANCE_M), (rails) =>
+      rails.some(({ way: level, isParallel }) => isParallel && level === segment.properties.level),
     );
     if (!isAlongRails) continue;
 

@@ -1,26 +1,24 @@
 import Flatbush from 'flatbush';
 
-import type { BoundingBox } from '../../../../core/geo/bounding-box.ts';
-import { getRuler } from '../../../../core/geo/distance.ts';
-import { toPosition, type LatLng } from '../../../../core/geo/lat-lng.ts';
+import {
+  computeBoundingBox,
+  expandBoundingBox,
+  type BoundingBox,
+} from '../../../../core/geo/bounding-box.ts';
+import type { LatLng } from '../../../../core/geo/lat-lng.ts';
 
-export type RadiusSearch<Item> = (center: LatLng, radiusM: number) => Item[];
-
-/** Returns a search for the items whose box meets the square around a circle. */
+/** Returns a search for the items whose box is within `marginM` of the box around `points`. */
 export function indexBoxes<Item>(
   items: readonly Item[],
   getBox: (item: Item) => BoundingBox,
-): RadiusSearch<Item> {
+): (points: LatLng[], marginM: number) => Item[] {
   if (items.length === 0) return () => [];
 
   const index = new Flatbush(items.length);
   for (const item of items) index.add(...getBox(item));
   index.finish();
-  return (center, radiusM) => {
-    const [west, south, east, north] = getRuler(center.lat).bufferPoint(
-      toPosition(center),
-      radiusM,
-    );
-    return index.search(west, south, east, north).map((itemIndex) => items[itemIndex]);
-  };
+  return (points, marginM) =>
+    index
+      .search(...expandBoundingBox(computeBoundingBox(points), marginM))
+      .map((itemIndex) => items[itemIndex]);
 }

@@ -1,12 +1,19 @@
 import { computeBoundingBox } from '../../../../core/geo/bounding-box.ts';
 import { getRuler, measureBearing, measureTurnAngle } from '../../../../core/geo/distance.ts';
-import { toPosition } from '../../../../core/geo/lat-lng.ts';
+import { toPosition, type LatLng } from '../../../../core/geo/lat-lng.ts';
 import { getPoints, type NodeCoordinates, type OsmWay } from '../osm/osm-extract.ts';
 import type { OsmTags } from '../osm/osm-tags.ts';
-import { indexBoxes } from './box-index.ts';
 import type { LineSample } from './line-samples.ts';
+import { createLineSearch, type LineSearch } from './line-search.ts';
 
 const MAX_PARALLEL_ANGLE = 35;
+
+interface WayPiece<Description> {
+  way: Description;
+  from: LatLng;
+  to: LatLng;
+  bearing: number;
+}
 
 export interface NearbyWay<Description> {
   way: Description;
@@ -14,17 +21,12 @@ export interface NearbyWay<Description> {
   isParallel: boolean;
 }
 
-export type WaySearch<Description> = (
-  sample: LineSample,
-  radiusM: number,
-) => NearbyWay<Description>[];
-
-/** Returns a search for the straight pieces of `ways` around a sample, nearest first. */
+/** Returns a search for the straight pieces of `ways` along a line, nearest first. */
 export function indexWays<Description>(
   coordinates: NodeCoordinates,
   ways: OsmWay[],
   describeWay: (tags: OsmTags) => Description,
-): WaySearch<Description> {
+): LineSearch<NearbyWay<Description>> {
   const pieces = ways.flatMap(({ nodeIndexes, tags }) => {
     const way = describeWay(tags);
     const points = getPoints(coordinates, nodeIndexes);
@@ -33,21 +35,23 @@ export function indexWays<Description>(
       return { way, from, to, bearing: measureBearing(from, to) };
     });
   });
-  const findCandidates = indexBoxes(pieces, ({ from, to }) => computeBoundingBox([from, to]));
+  return createLineSearch(pieces, ({ from, to }) => computeBoundingBox([from, to]), listNearbyWays);
+}
 
-  return ({ point, bearing: sampleBearing }, radiusM) => {
-    const ruler = getRuler(point.lat);
-    const position = toPosition(point);
-    return findCandidates(point, radiusM)
-      .map(({ way, from, to, bearing }) => {
-        const angle = Math.abs(measureTurnAngle(sampleBearing, bearing));
-        return {
-          way,
-          distanceM: ruler.pointToSegmentDistance(position, toPosition(from), toPosition(to)),
-          isParallel: Math.min(angle, 180 - angle) <= MAX_PARALLEL_ANGLE,
-        };
-      })
-      .filter(({ distanceM }) => distanceM <= radiusM)
-      .sort((a, b) => a.distanceM - b.distanceM);
-  };
+function listNearbyWays<Description>(
+  pieces: WayPiece<Description>[],
+  sample: LineSample,
+  radiusM: number,
+): NearbyWay<Description>[] {
+  const ruler = getRuler(sample.point.lat);
+  const position = toPosition(sample.point);
+  const nearbyWays: NearbyWay<Description>[] = [];
+  for (const { way, from, to, bearing } of pieces) {
+    const distanceM = ruler.pointToSegmentDistance(position, toPosition(from), toPosition(to));
+    if (distanceM > radiusM) continue;
+    const angle = Math.abs(measureTurnAngle(sample.bearing, bearing));
+    const isParallel = Math.min(angle, 180 - angle) <= MAX_PARALLEL_ANGLE;
+    nearbyWays.push({ way, distanceM, isParallel });
+  }
+  return nearbyWays.sort((a, b) => a.distanceM - b.distanceM);
 }

@@ -6,7 +6,7 @@ import { isOnGround, type DraftSegment } from '../network/draft-segment.ts';
 import { getPoints, getPositions, isClosedWay, type OsmExtract } from '../osm/osm-extract.ts';
 import { isOneOf, type OsmTags } from '../osm/osm-tags.ts';
 import { computeShare, isMajority, sampleLine, type LineSample } from '../spatial/line-samples.ts';
-import { indexPoints } from '../spatial/point-index.ts';
+import { indexPointsForLines } from '../spatial/point-index.ts';
 
 /** A crown's radius plus the distance between a rider and the street's centre line. */
 const TREE_REACH_M = 8;
@@ -22,13 +22,9 @@ export function applyGreenery(
   const trees = listTrees(extract);
   const woods = listPolygons(extract, isWood);
   const hasTreeCover = trees.length > 0 || woods.length > 0;
-  const findTrees = indexPoints(trees);
+  const findTrees = indexPointsForLines(trees);
   const isInWood = indexPolygons(woods);
   const isInPark = indexPolygons(listPolygons(extract, isPark));
-
-  function isUnderTree({ point }: LineSample): boolean {
-    return findTrees(point, TREE_REACH_M).length > 0;
-  }
 
   function getAreaCover({ point }: LineSample): number {
     if (isInWood(point)) return 1;
@@ -37,7 +33,8 @@ export function applyGreenery(
 
   for (const segment of segments.filter(isOnGround)) {
     const areaCovers = sampleLine(segment.points, AREA_SAMPLE_SPACING_M).map(getAreaCover);
-    const treeShare = computeShare(sampleLine(segment.points), isUnderTree);
+    const treesBySample = findTrees(segment.points, TREE_REACH_M);
+    const treeShare = computeShare(treesBySample, (nearby) => nearby.length > 0);
     if (hasTreeCover) segment.treeCover = treeShare + (1 - treeShare) * mean(areaCovers);
 
     const isUnlitPath = segment.lighting === 'unlit' && segment.wayKind !== 'street';

@@ -2,7 +2,7 @@ import { listRiddenAttributes, type DraftSegment } from '../network/draft-segmen
 import type { OsmExtract } from '../osm/osm-extract.ts';
 import { isOneOf } from '../osm/osm-tags.ts';
 import { ROADSIDE_RISK, TRAFFIC_FREE_RISK } from '../risk/way-risk.ts';
-import { computeShare, isMajority, sampleLine } from '../spatial/line-samples.ts';
+import { computeShare, isMajority } from '../spatial/line-samples.ts';
 import { indexWays } from '../spatial/way-index.ts';
 import type { Country } from '../tags/country.ts';
 import { getRoadClass, isThroughRoad } from '../tags/road-class.ts';
@@ -30,8 +30,8 @@ export function applyRoadside(
   for (const segment of segments) {
     if (segment.wayKind === 'street' || segment.wayKind === 'ferry') continue;
     const isTunnel = segment.properties.level === 'tunnel';
-    const streetsBySample = sampleLine(segment.points).map((sample) =>
-      findStreets(sample, ROADSIDE_DISTANCE_M).filter(({ way }) => way.isTunnel === isTunnel),
+    const streetsBySample = findStreets(segment.points, ROADSIDE_DISTANCE_M).map((nearby) =>
+      nearby.filter(({ way }) => way.isTunnel === isTunnel),
     );
 
     setRoadsideRisk(

@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 
 import { geoJSONToTile } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import { groupBy, mapValues, pickBy } from 'es-toolkit';
+import { groupBy, mapValues, pickBy, rangeRight } from 'es-toolkit';
 import type { FeatureCollection, Geometry } from 'geojson';
 
 import type { BoundingBox } from '../../../../core/geo/bounding-box.ts';
@@ -34,15 +34,21 @@ const MIN_STREET_NAME_ZOOM = 13;
 /** Returns the non-empty vector tiles that intersect `bbox`, for every zoom level. */
 export function buildTiles(extract: OsmExtract, bbox: BoundingBox): LabelledTile[] {
   const features = collectFeatures(extract, bbox);
+  // Small tiles first: after a large one, V8 allocates all later geometry in its old generation.
+  const tilesByZoom = rangeRight(MIN_TILE_ZOOM, MAX_TILE_ZOOM + 1).map((z) =>
+    buildZoomLevel(features, bbox, z),
+  );
+  return tilesByZoom.reverse().flat();
+}
+
+function buildZoomLevel(features: TileFeature[], bbox: BoundingBox, z: number): LabelledTile[] {
   const tiles: LabelledTile[] = [];
-  for (let z = MIN_TILE_ZOOM; z <= MAX_TILE_ZOOM; z++) {
-    const visibleFeatures = features.filter((feature) => isVisible(feature, z));
-    for (const tile of assignToTiles(visibleFeatures, bbox, z)) {
-      const bytes = encodeTile(tile.features, tile.coordinates);
-      if (bytes.length === 0) continue;
-      const labelText = tile.features.map(({ classification }) => classification.name).join('');
-      tiles.push({ ...tile.coordinates, data: gzipSync(bytes), labelText });
-    }
+  const visibleFeatures = features.filter((feature) => isVisible(feature, z));
+  for (const tile of assignToTiles(visibleFeatures, bbox, z)) {
+    const bytes = encodeTile(tile.features, tile.coordinates);
+    if (bytes.length === 0) continue;
+    const labelText = tile.features.map(({ classification }) => classification.name).join('');
+    tiles.push({ ...tile.coordinates, data: gzipSync(bytes), labelText });
   }
   return tiles;
 }
