@@ -19,11 +19,13 @@ interface Props {
 export function DevelopmentApp({ simulation }: Props): ReactElement {
   const { runtime } = simulation;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // A new key restarts the screens, so that the Map opens in the rider's new city.
+  const [appKey, setAppKey] = useState(0);
   const closeMenu = (): void => setIsMenuOpen(false);
 
   return (
     <>
-      <App services={runtime.services} />
+      <App key={appKey} services={runtime.services} />
       <TestStoreDialog />
       <Touchable
         aria-label="Development menu"
@@ -36,7 +38,11 @@ export function DevelopmentApp({ simulation }: Props): ReactElement {
       {isMenuOpen && (
         <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={closeMenu}>
           <AppProviders runtime={runtime}>
-            <DevelopmentMenu simulation={simulation} onClose={closeMenu} />
+            <DevelopmentMenu
+              simulation={simulation}
+              onRiderMoved={() => setAppKey(appKey + 1)}
+              onClose={closeMenu}
+            />
           </AppProviders>
         </Modal>
       )}

@@ -19,10 +19,11 @@ const IS_PHONE = Platform.OS !== 'web';
 
 interface Props {
   simulation: Simulation;
+  onRiderMoved: () => void;
   onClose: () => void;
 }
 
-export function DevelopmentMenu({ simulation, onClose }: Props): ReactElement {
+export function DevelopmentMenu({ simulation, onRiderMoved, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { simulator, rider } = simulation;
   const settings = useSyncExternalStore(simulator.subscribe, simulator.getSettings);
@@ -38,6 +39,15 @@ export function DevelopmentMenu({ simulation, onClose }: Props): ReactElement {
         <IconButton icon="close" label="Close development menu" onPress={onClose} />
       </View>
       <ScrollView contentContainerStyle={styles.content}>
+        {isSimulated && !isRiding && (
+          <RegionSection
+            onMove={(position) => {
+              simulator.updateSettings({ position });
+              onRiderMoved();
+              onClose();
+            }}
+          />
+        )}
         <ListSection title="Phone">
           <SwitchRow
             title="Airplane mode"
@@ -60,12 +70,8 @@ export function DevelopmentMenu({ simulation, onClose }: Props): ReactElement {
               rider.takeWrongTurn();
               onClose();
             }}
-          />
-        )}
-        {isSimulated && !isRiding && (
-          <RegionSection
-            onMove={(position) => {
-              simulator.updateSettings({ position });
+            onTurnAround={() => {
+              rider.turnAround();
               onClose();
             }}
           />

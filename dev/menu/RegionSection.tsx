@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { getCenter } from '../../core/geo/bounding-box.ts';
 import type { LatLng } from '../../core/geo/lat-lng.ts';
 import { useRegions } from '../../src/api/regions/useRegions.ts';
 import { ListRow } from '../../src/components/ui/ListRow.tsx';
@@ -16,8 +15,8 @@ export function RegionSection({ onMove }: Props): ReactElement | null {
 
   return (
     <ListSection title="Move the rider to">
-      {regions.map(({ id, name, bbox }) => (
-        <ListRow key={id} title={name} onPress={() => onMove(getCenter(bbox))} />
+      {regions.map(({ id, name, center }) => (
+        <ListRow key={id} title={name} onPress={() => onMove(center)} />
       ))}
     </ListSection>
   );

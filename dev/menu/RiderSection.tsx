@@ -19,14 +19,21 @@ interface Props {
   settings: SimulatorSettings;
   onChange: (changes: Partial<SimulatorSettings>) => void;
   onWrongTurn: () => void;
+  onTurnAround: () => void;
 }
 
-export function RiderSection({ settings, onChange, onWrongTurn }: Props): ReactElement {
+export function RiderSection({
+  settings,
+  onChange,
+  onWrongTurn,
+  onTurnAround,
+}: Props): ReactElement {
   const isOnRoute = useActiveRide(({ progress }) => progress?.status === 'on-route');
 
   return (
     <ListSection title="Simulated rider">
       {isOnRoute && <ListRow title="Take a wrong turn" onPress={onWrongTurn} />}
+      {isOnRoute && <ListRow title="Ride the wrong way" onPress={onTurnAround} />}
       <ChoiceRow
         title="Speed"
         choices={{ Stopped: 0, '1×': 1, '5×': 5, '20×': 20 }}

@@ -49,6 +49,14 @@ export class SimulatedRider {
     this.setPath([findPointAwayFrom(polyline, position), position], () => this.choosePath());
   }
 
+  /** Rides back to the start of the route, and then forward again. */
+  turnAround(): void {
+    const { plan, progress } = this.getRide() ?? {};
+    if (!plan || !progress) return;
+    const points = slicePolyline(measurePolyline(plan.route.polyline), 0, progress.progressM);
+    this.setPath(points.reverse(), () => this.choosePath());
+  }
+
   private getRide(): ActiveRide | undefined {
     return this.runtime.store.getState().ride.active;
   }

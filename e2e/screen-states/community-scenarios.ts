@@ -13,6 +13,14 @@ function chooseOption(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name }).click();
 }
 
+/** Hides the seeded data by emptying `field` in each response from `url`. */
+async function emptyResponseList(page: Page, url: string, field: string): Promise<void> {
+  await page.route(url, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), [field]: [] } });
+  });
+}
+
 export const communityScenarios: ScreenScenarios = {
   'Community shows the feed and its comments': async (context) => {
     const { page, checkState } = context;
@@ -29,6 +37,15 @@ export const communityScenarios: ScreenScenarios = {
     await getButton(page, 'Block rider').click();
     await getButton(page, 'Block').click();
     await checkState('feed', page.getByText(/Quiet loop by the bay/));
+
+    await page.route(
+      '**/v1/posts/*/comments',
+      (route) => route.fulfill({ status: 404, json: { code: 'POST_NOT_FOUND' } }),
+      { times: 1 },
+    );
+    await getButton(page, '0 comments').first().click();
+    await checkState('post-removed', page.getByText('Post removed'));
+    await getButton(page, 'Back to the feed').click();
 
     await getButton(page, '2 comments').first().click();
     await checkState('comments', page.getByText('My favourite stretch.'));
@@ -64,6 +81,14 @@ export const communityScenarios: ScreenScenarios = {
       page.getByRole('heading', { name: 'Kluuvi' }),
       page.getByText('Ride to get a rank'),
     );
+
+    await emptyResponseList(page, '**/v1/leaderboard?*', 'items');
+    await chooseOption(page, 'Month');
+    await checkState('leaderboard-empty', page.getByText('First place is open'));
+
+    await emptyResponseList(page, '**/dashboard', 'heatmap');
+    await chooseOption(page, 'City');
+    await checkState('city-heatmap-empty', page.getByText('No street has five riders yet'));
   },
 
   'Community shows a guest the city': async (context) => {

@@ -9,16 +9,33 @@ import {
   rideToDestination,
   startRide,
 } from '../support/ride.ts';
-import { presetSimulator, setSimulator, takeWrongTurn } from '../support/simulator.ts';
+import { presetSimulator, setSimulator, takeWrongTurn, turnAround } from '../support/simulator.ts';
 import type { ScreenScenarios } from './screen-scenario.ts';
+
+const BUSY_STRETCH_M = 250;
 
 const getButton = (page: Page, name: string): Locator =>
   page.getByRole('button', { name, exact: true });
 
-async function rideUntilVisible(page: Page, locator: Locator): Promise<void> {
-  await setSimulator(page, { speedFactor: 8 });
+async function rideUntilVisible(page: Page, locator: Locator, speedFactor = 8): Promise<void> {
+  await setSimulator(page, { speedFactor });
   await locator.waitFor();
   await setSimulator(page, { speedFactor: 0 });
+}
+
+/** Reroutes, and marks the new route as a busy road followed by a section to push. */
+async function rerouteOntoHardStretches(page: Page): Promise<void> {
+  await page.route('**/v1/routes', async (route) => {
+    const response = await route.fetch();
+    const body = await response.json();
+    const stretches = [
+      { startM: 0, endM: BUSY_STRETCH_M, riskBand: 4, isPushed: false },
+      { startM: BUSY_STRETCH_M, endM: body.distanceM, riskBand: 0, isPushed: true },
+    ];
+    await route.fulfill({ response, json: { ...body, stretches } });
+  });
+  await getButton(page, 'Route options').click();
+  await getButton(page, 'Way blocked').click();
 }
 
 export const rideScenarios: ScreenScenarios = {
@@ -41,7 +58,20 @@ export const rideScenarios: ScreenScenarios = {
     await checkState('ride-overview', getButton(page, 'Unmute voice'));
 
     await getButton(page, 'Recenter').click();
+    await rerouteOntoHardStretches(page);
+    const busyNotice = page.getByText(/^Busy road for/);
+    await rideUntilVisible(page, busyNotice, 4);
+    await checkState('ride-busy-road', busyNotice);
+
+    const pushNotice = page.getByText(/walk your bike for/i);
+    await rideUntilVisible(page, pushNotice, 20);
+    await checkState('ride-walk-bike', pushNotice);
+
     await page.route('**/v1/routes', (route) => route.abort());
+    await turnAround(page);
+    await rideUntilVisible(page, page.getByText('The route is behind you'));
+    await checkState('ride-wrong-direction', page.getByText('Turn around', { exact: true }));
+
     await takeWrongTurn(page);
     await rideUntilVisible(page, page.getByText('Off route'));
     await checkState('ride-off-route', page.getByText('Offline, follow last route'));

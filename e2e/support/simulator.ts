@@ -24,6 +24,10 @@ export async function setSimulator(page: Page, changes: Partial<SimulatorSetting
   }, changes);
 }
 
+export async function turnAround(page: Page): Promise<void> {
+  await page.evaluate(() => simulation.rider.turnAround());
+}
+
 export async function takeWrongTurn(page: Page): Promise<void> {
   await page.evaluate(() => simulation.rider.takeWrongTurn());
 }

@@ -12,3 +12,6 @@ export const shadows = {
   low: `${OUTLINE}, 0 1px 4px rgba(10, 16, 15, 0.2)`,
   floating: `${OUTLINE}, 0 2px 12px rgba(10, 16, 15, 0.16)`,
 } as const;
+
+/** Navigation's text is large already. At a higher scale, its cards would cover the map. */
+export const MAX_RIDING_FONT_SCALE = 1.2;

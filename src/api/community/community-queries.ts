@@ -39,13 +39,14 @@ export function usePost(id: string): UseQueryResult<Post> {
   });
 }
 
-export function useComments(id: string): PagedQuery<PostComment> {
+export function useComments(id: string, isEnabled = true): PagedQuery<PostComment> {
   const { api } = useRuntime();
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
     queryKey: [...ACTIVITY_KEYS.comments, id],
     queryFn: ({ pageParam: cursor }) =>
       readData(api.GET('/v1/posts/{id}/comments', { params: { path: { id }, query: { cursor } } })),
+    enabled: isEnabled,
   });
 }
 

@@ -42,7 +42,9 @@ export function SharedRideView({ post: { authorName, caption, ride }, menu }: Pr
       <View style={styles.metrics}>
         {listRideMetrics(ride, units).map(({ label, value }) => (
           <View key={label} accessible style={styles.metric}>
-            <AppText variant="heading">{value}</AppText>
+            <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+              {value}
+            </AppText>
             <AppText variant="caption" color="textSecondary">
               {label}
             </AppText>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.ts';
@@ -16,6 +16,7 @@ interface Props {
   action?: { label: string; onPress: () => void };
   /** Has a screen reader speak `message`. Defaults to true for a warning or a failure. */
   isAnnounced?: boolean;
+  textProps?: Pick<ComponentProps<typeof AppText>, 'variant' | 'maxFontSizeMultiplier'>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +27,7 @@ export function Notice({
   tone = 'primary',
   action,
   isAnnounced = tone === 'warning' || tone === 'danger',
+  textProps,
   style,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -35,7 +37,7 @@ export function Notice({
   return (
     <View style={[styles.notice, { backgroundColor: palette[fill] }, style]}>
       <Icon name={icon} color={palette[content]} size={17} />
-      <AppText variant="label" color={content} style={styles.message}>
+      <AppText variant="label" color={content} {...textProps} style={styles.message}>
         {message}
       </AppText>
       {action && (

@@ -7,7 +7,7 @@ import { useCurrentTime } from '../../hooks/common/useCurrentTime.ts';
 import { useRuntime } from '../../hooks/common/useRuntime.ts';
 import { useSettings } from '../../hooks/common/useSettings.ts';
 import { useAppSelector } from '../../store/hooks.ts';
-import { spacing } from '../../theme/metrics.ts';
+import { MAX_RIDING_FONT_SCALE, spacing } from '../../theme/metrics.ts';
 import { describeHazardAhead, describeHazardEvidence } from '../../utils/describe-hazard.ts';
 import { formatDistance } from '../../utils/format-distance.ts';
 import { showErrorToast } from '../feedback/show-toast.ts';
@@ -42,10 +42,14 @@ export function HazardAlertBanner(): ReactElement | null {
       <View accessible role="alert" style={styles.heading}>
         <HazardBadge type={hazard.type} />
         <View style={styles.text}>
-          <AppText variant="metric" maxFontSizeMultiplier={1.4}>
+          <AppText variant="metric" maxFontSizeMultiplier={MAX_RIDING_FONT_SCALE}>
             {describeHazardAhead(alert, formatDistance(distanceM, units))}
           </AppText>
-          <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="detail"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_RIDING_FONT_SCALE}
+          >
             {describeHazardEvidence(hazard, currentTime)}
           </AppText>
         </View>

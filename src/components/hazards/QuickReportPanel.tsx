@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useQuickReport } from '../../hooks/hazards/useQuickReport.ts';
-import { sizes, spacing } from '../../theme/metrics.ts';
+import { MAX_RIDING_FONT_SCALE, sizes, spacing } from '../../theme/metrics.ts';
 import { AppText } from '../ui/AppText.tsx';
 import { IconButton } from '../ui/IconButton.tsx';
 import { IconCircle } from '../ui/IconCircle.tsx';
@@ -28,7 +28,11 @@ export function QuickReportPanel({ onClose }: Props): ReactElement {
             tone={outcome.isSaved ? 'primary' : 'danger'}
             size={46}
           />
-          <AppText variant="metric" maxFontSizeMultiplier={1.4} style={styles.text}>
+          <AppText
+            variant="metric"
+            maxFontSizeMultiplier={MAX_RIDING_FONT_SCALE}
+            style={styles.text}
+          >
             {outcome.message}
           </AppText>
         </View>
@@ -39,7 +43,12 @@ export function QuickReportPanel({ onClose }: Props): ReactElement {
   return (
     <RideCard>
       <View style={styles.row}>
-        <AppText role="heading" variant="metric" maxFontSizeMultiplier={1.4} style={styles.text}>
+        <AppText
+          role="heading"
+          variant="metric"
+          maxFontSizeMultiplier={MAX_RIDING_FONT_SCALE}
+          style={styles.text}
+        >
           {t('hazards.report.typeLabel')}
         </AppText>
         <IconButton

@@ -21,7 +21,7 @@ export function AppText({
   ...textProps
 }: Props): ReactElement {
   const palette = usePalette();
-  const isLarge = variant === 'display' || variant === 'title';
+  const isLarge = variant === 'display' || variant === 'title' || variant === 'metric';
 
   return (
     <Text

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing } from '../../theme/metrics.ts';
+import { MAX_RIDING_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics.ts';
 import { TONES, type ColorName } from '../../theme/palettes.ts';
 import { usePalette } from '../../theme/usePalette.ts';
 import { AppText } from './AppText.tsx';
@@ -67,7 +67,7 @@ export function Button({
         weight="600"
         color={content}
         isCentered
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={size === 'riding' ? MAX_RIDING_FONT_SCALE : 1.5}
         style={styles.label}
       >
         {label}

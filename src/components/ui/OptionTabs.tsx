@@ -57,7 +57,8 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.inset,
   },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

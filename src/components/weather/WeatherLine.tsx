@@ -22,10 +22,11 @@ interface Props {
   position: LatLng | undefined;
   /** Epoch milliseconds. Defaults to now. */
   time?: number;
+  maxFontSizeMultiplier?: number;
 }
 
 /** The weather and air of one hour, in one line. */
-export function WeatherLine({ position, time }: Props): ReactElement {
+export function WeatherLine({ position, time, ...textProps }: Props): ReactElement {
   const { t } = useTranslation();
   const { units } = useSettings();
   const currentTime = useCurrentTime();
@@ -35,7 +36,7 @@ export function WeatherLine({ position, time }: Props): ReactElement {
   if (isLoading) return <SkeletonBlock width={96} height={12} />;
   if (!snapshot) {
     return (
-      <AppText variant="detail" color="textSecondary">
+      <AppText variant="detail" color="textSecondary" {...textProps}>
         {t('weather.unavailable')}
       </AppText>
     );
@@ -55,7 +56,7 @@ export function WeatherLine({ position, time }: Props): ReactElement {
       style={styles.line}
     >
       <WeatherIcon snapshot={snapshot} size={16} />
-      <AppText variant="detail" color="textSecondary" style={styles.text}>
+      <AppText variant="detail" color="textSecondary" {...textProps} style={styles.text}>
         {parts.join(' · ')}
       </AppText>
     </View>

@@ -29,6 +29,7 @@ export function usePositionSnapshot(): PositionSnapshot {
       return previous && measureDistanceM(previous, current) < MIN_MOVEMENT_M ? previous : current;
     },
     enabled: useIsFocused() && canLocate,
+    staleTime: 0,
   });
 
   if (!canLocate) return { isUnavailable: status !== undefined };

@@ -5,6 +5,8 @@ import { toLatLng, type LatLng } from '../../../core/geo/lat-lng.ts';
 import { useRegions } from '../../api/regions/useRegions.ts';
 import { showToast } from '../../components/feedback/show-toast.ts';
 import type { MapCamera } from '../../components/map/map-camera.ts';
+import { useAppSelector } from '../../store/hooks.ts';
+import { selectIsRiding } from '../../store/ride/ride-slice.ts';
 import { useRuntime } from '../common/useRuntime.ts';
 import { useEnableLocation } from '../location/useEnableLocation.ts';
 import { usePositionSnapshot } from '../location/usePositionSnapshot.ts';
@@ -33,6 +35,10 @@ export function useMapCamera(): MapCameraState {
   const { recent } = usePlaces();
   const { data: regions } = useRegions();
   const [chosenCamera, setChosenCamera] = useState<MapCamera>();
+  const isRiding = useAppSelector(selectIsRiding);
+
+  // After a ride, the map shows where the rider has arrived.
+  if (isRiding && chosenCamera) setChosenCamera(undefined);
 
   const defaultCenter = position ?? recent.at(0) ?? regions?.at(0)?.center;
   const defaultCamera = defaultCenter && {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import type { LatLng } from '../../../core/geo/lat-lng.ts';
 import { hasErrorCode, NetworkError } from '../../api/api-errors.ts';
 import { describeError } from '../../api/describe-error.ts';
 import { findRegionAt } from '../../api/regions/region.ts';
@@ -57,6 +58,18 @@ export function usePlanProblem(
       secondaryAction: canLocate
         ? undefined
         : { label: t('planner.problems.enableLocation'), onPress },
+    };
+  }
+
+  function describeDifferentCities(origin: LatLng, destination: LatLng): PlanProblem | undefined {
+    const originCity = findRegionAt(regions, origin)?.name;
+    const destinationCity = findRegionAt(regions, destination)?.name;
+    if (!originCity || !destinationCity || originCity === destinationCity) return undefined;
+    return {
+      icon: 'business-outline',
+      title: t('planner.problems.otherCityTitle', { destinationCity }),
+      message: t('planner.problems.otherCityMessage', { originCity }),
+      action: createSearchAction('origin'),
     };
   }
 
@@ -141,7 +154,9 @@ export function usePlanProblem(
   if (!endpoints.origin || !endpoints.destination) {
     return planner.isPositionUnavailable ? describeMissingPosition() : undefined;
   }
-  if (hasErrorCode(error, 'OUTSIDE_COVERAGE')) return describeCoverage();
+  if (hasErrorCode(error, 'OUTSIDE_COVERAGE')) {
+    return describeDifferentCities(endpoints.origin, endpoints.destination) ?? describeCoverage();
+  }
   if (hasErrorCode(error, 'NO_ROUTE') || hasErrorCode(error, 'NO_PAVED_ROUTE')) {
     return describeMissingRoute();
   }

@@ -124,6 +124,17 @@ describe('comments', () => {
     expect(server.community.comments).toMatchObject([{ text: 'Lovely' }]);
   });
 
+  it('offers no comment field on a removed post', async () => {
+    const { server } = await renderFeed({});
+    await screen.findByText('A calm ride');
+    server.community.posts.pop();
+
+    await pressButton('0 comments');
+
+    await screen.findByText('Post removed');
+    expect(screen.queryByLabelText('Add a comment')).not.toBeOnTheScreen();
+  });
+
   it('asks before going back discards a comment', async () => {
     await renderFeed({});
     await typeComment('Lovely');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Chip } from '../../components/ui/Chip.tsx';
 import { IconButton } from '../../components/ui/IconButton.tsx';
 import { useStartRide } from '../../hooks/ride/useStartRide.ts';
 import { spacing } from '../../theme/metrics.ts';
@@ -18,10 +19,9 @@ export function MapButtons({ bottom, onLocate }: Props): ReactElement {
 
   return (
     <View style={[styles.buttons, { bottom: bottom + spacing.xl }]}>
-      <IconButton
-        variant="floating"
+      <Chip
+        isFloating
         icon="material:record-circle-outline"
-        color="danger"
         label={t('map.recordRide')}
         onPress={startRide}
       />
@@ -37,5 +37,12 @@ export function MapButtons({ bottom, onLocate }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { position: 'absolute', right: spacing.lg, gap: spacing.sm },
+  buttons: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 });

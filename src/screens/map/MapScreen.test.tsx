@@ -29,6 +29,21 @@ describe('position', () => {
     await waitForCenter(HARBOUR_PARK);
   });
 
+  it('returns from a panned view to the rider after a ride', async () => {
+    const { services } = await renderApp();
+    await waitForCenter(SAMPLE_POSITION);
+    act(() => getMapProps().onPan());
+    await pressButton('Record a ride');
+    await screen.findByRole('button', { name: 'End' });
+    act(() => services.location.emitFix({ ...HARBOUR_PARK, t: Date.now(), accuracyM: 5 }));
+
+    await pressButton('End');
+    await pressButton('End without saving');
+
+    await screen.findByRole('button', { name: 'Where to?' });
+    await waitForCenter(HARBOUR_PARK);
+  });
+
   it('leads to the system settings when location is denied', async () => {
     const { services } = await renderWithoutLocation();
 

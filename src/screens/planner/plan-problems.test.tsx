@@ -70,6 +70,20 @@ describe('a Planner without a route', () => {
     ).toBeOnTheScreen();
   });
 
+  it('names the city of a starting point that is not in the destination’s', async () => {
+    const location = new FakeLocation();
+    Object.assign(location.lastFix, { lat: 52.52, lng: 13.4 });
+    const server = createRefusingServer('OUTSIDE_COVERAGE', () => true);
+    const { regions } = server.planning;
+    regions.push({ ...regions[0], id: 'berlin', name: 'Berlin', bbox: [13, 52, 14, 53] });
+
+    await renderPlanner({ server, services: { location } });
+
+    expect(
+      await screen.findByText('Routes stay within one city, and this one starts in Berlin.'),
+    ).toBeOnTheScreen();
+  });
+
   it('plans again by itself when the connection returns', async () => {
     const { services } = await renderPlanner();
     await findRoutes();

@@ -8,7 +8,7 @@ import type { RouteStep } from '../../../core/routing/route.ts';
 import { ManeuverIcon } from '../../components/ride/ManeuverIcon.tsx';
 import { AppText } from '../../components/ui/AppText.tsx';
 import { useSettings } from '../../hooks/common/useSettings.ts';
-import { radii, shadows, spacing } from '../../theme/metrics.ts';
+import { MAX_RIDING_FONT_SCALE, radii, shadows, spacing } from '../../theme/metrics.ts';
 import { NAVIGATION_COLORS } from '../../theme/navigation-colors.ts';
 import { describeStep, describeWay } from '../../utils/describe-step.ts';
 import { formatDistance } from '../../utils/format-distance.ts';
@@ -49,10 +49,19 @@ export function ManeuverBanner({ progress, destinationName }: Props): ReactEleme
       >
         <ManeuverIcon maneuver={nextStep.maneuver} size={56} color={NAVIGATION_COLORS.onBanner} />
         <View style={styles.flexible}>
-          <AppText variant="display" maxFontSizeMultiplier={1.2} style={styles.distance}>
+          <AppText
+            variant="display"
+            maxFontSizeMultiplier={MAX_RIDING_FONT_SCALE}
+            style={styles.distance}
+          >
             {distance}
           </AppText>
-          <AppText weight="600" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.way}>
+          <AppText
+            weight="600"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_RIDING_FONT_SCALE}
+            style={styles.way}
+          >
             {exitNumber ? t('ride.banner.exit', { exitNumber, way }) : upperFirst(way)}
           </AppText>
         </View>
@@ -71,7 +80,11 @@ interface FollowingManeuverProps {
 
 function FollowingManeuver({ step, waypointName }: FollowingManeuverProps): ReactElement {
   const { t } = useTranslation();
-  const textProps = { variant: 'heading', weight: '500', maxFontSizeMultiplier: 1.3 } as const;
+  const textProps = {
+    variant: 'heading',
+    weight: '500',
+    maxFontSizeMultiplier: MAX_RIDING_FONT_SCALE,
+  } as const;
 
   return (
     <View

@@ -9,7 +9,7 @@ import { useCurrentTime } from '../../hooks/common/useCurrentTime.ts';
 import { useSettings } from '../../hooks/common/useSettings.ts';
 import { useAppSelector } from '../../store/hooks.ts';
 import { defineStyles } from '../../theme/define-styles.ts';
-import { radii, spacing } from '../../theme/metrics.ts';
+import { MAX_RIDING_FONT_SCALE, radii, spacing } from '../../theme/metrics.ts';
 import { describeRide } from './describe-ride.ts';
 
 interface Props {
@@ -36,14 +36,21 @@ export function RideFooter({ isEnding, onEnd, onHeightChange }: Props): ReactEle
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <View accessible aria-label={accessibilityLabel} style={styles.figures}>
-        <AppText variant="display" color="primary" style={styles.figure}>
+        <AppText
+          variant="display"
+          color="primary"
+          maxFontSizeMultiplier={MAX_RIDING_FONT_SCALE}
+          style={styles.figure}
+        >
           {headline}
         </AppText>
         <AppText
           variant="heading"
           weight="400"
           color="textSecondary"
-          maxFontSizeMultiplier={1.5}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_RIDING_FONT_SCALE}
           style={styles.figure}
         >
           {details.join(' · ')}

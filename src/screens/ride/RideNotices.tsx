@@ -6,12 +6,16 @@ import { useSettings } from '../../hooks/common/useSettings.ts';
 import { useActiveRide } from '../../hooks/ride/useActiveRide.ts';
 import { useIsSignalWeak } from '../../hooks/ride/useIsSignalWeak.ts';
 import { useAppSelector } from '../../store/hooks.ts';
+import { MAX_RIDING_FONT_SCALE } from '../../theme/metrics.ts';
 import { formatDistance } from '../../utils/format-distance.ts';
 
 const STRETCH_STYLES = {
   busy: { icon: 'car', tone: 'accent' },
   pushed: { icon: 'walk', tone: 'primary' },
 } as const;
+
+/** Large enough to read from the handlebar. */
+const TEXT_PROPS = { variant: 'heading', maxFontSizeMultiplier: MAX_RIDING_FONT_SCALE } as const;
 
 /** A shorter distance would be shown as zero. */
 const MIN_SHOWN_DISTANCE_M = 10;
@@ -27,13 +31,19 @@ export function RideNotices(): ReactElement {
         <Notice
           icon="material:crosshairs-question"
           tone="warning"
+          textProps={TEXT_PROPS}
           message={t('ride.notices.weakSignal')}
         />
       ) : (
         <StretchNotice />
       )}
       {isForegroundOnly && (
-        <Notice icon="phone-portrait" tone="neutral" message={t('ride.notices.foregroundOnly')} />
+        <Notice
+          icon="phone-portrait"
+          tone="neutral"
+          textProps={{ ...TEXT_PROPS, variant: 'label' }}
+          message={t('ride.notices.foregroundOnly')}
+        />
       )}
     </>
   );
@@ -52,6 +62,7 @@ function StretchNotice(): ReactElement | null {
   return (
     <Notice
       {...STRETCH_STYLES[kind]}
+      textProps={TEXT_PROPS}
       message={t(`ride.stretches.${kind}.${phase}`, { distance })}
     />
   );

@@ -6,7 +6,7 @@ import { AppText } from '../../components/ui/AppText.tsx';
 import { IconCircle } from '../../components/ui/IconCircle.tsx';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.ts';
 import { defineStyles } from '../../theme/define-styles.ts';
-import { radii, shadows, sizes, spacing } from '../../theme/metrics.ts';
+import { MAX_RIDING_FONT_SCALE, radii, shadows, sizes, spacing } from '../../theme/metrics.ts';
 
 const STATUS_ICONS = {
   locating: { icon: 'locate', tone: 'neutral' },
@@ -40,7 +40,7 @@ export function StatusBanner({ status, message }: Props): ReactElement {
           weight="400"
           color="textSecondary"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_RIDING_FONT_SCALE}
         >
           {message}
         </AppText>

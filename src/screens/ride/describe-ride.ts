@@ -14,12 +14,14 @@ interface RideFigures {
 export function describeRide(ride: ActiveRide, units: Units, currentTime: number): RideFigures {
   const { progress, track, fixTime } = ride;
   const speed = formatSpeed(ride.speedMps, units);
+  const hasArrived = progress?.status === 'arrived';
 
-  if (!progress || progress.status === 'arrived') {
+  if (!progress || hasArrived) {
     const elapsedS = fixTime && track.length > 0 ? (fixTime - track[0].t) / 1000 : 0;
+    const elapsedTime = formatDuration(elapsedS);
     return {
       headline: formatDistance(ride.distanceM, units),
-      details: [formatDuration(elapsedS), speed],
+      details: hasArrived ? [elapsedTime] : [elapsedTime, speed],
     };
   }
 

@@ -11,11 +11,13 @@ import {
 } from '../../components/route/route-markers.tsx';
 import type { MapMarker } from '../../services/map/map-adapter.ts';
 import { defineStyles } from '../../theme/define-styles.ts';
-import { radii, spacing } from '../../theme/metrics.ts';
+import { radii, sizes, spacing } from '../../theme/metrics.ts';
 import { useScheme } from '../../theme/usePalette.ts';
 import { createTripLines } from './trip-lines.ts';
 
 const MAP_HEIGHT_FRACTION = 0.36;
+/** Keeps the track centred, and clear of the exit button and the panel's corners. */
+const MAP_PADDING = { left: sizes.touchTarget, right: sizes.touchTarget, bottom: radii.card };
 
 interface Props {
   trip: Trip;
@@ -52,7 +54,7 @@ export function TripLayout({
       <View style={{ height: mapHeight }}>
         <CityMap
           camera={{ bounds: computeBoundingBox(track), durationMs: 0 }}
-          padding={{ top: insets.top, bottom: radii.card }}
+          padding={{ ...MAP_PADDING, top: insets.top }}
           lines={createTripLines(trip, scheme)}
           markers={endpointMarkers.concat(replayMarker ?? [])}
         />

@@ -118,6 +118,8 @@ export const planner = {
     noRouteTitle: 'No route found',
     outsideTitle: 'Outside the covered area',
     outsideMessage: '{{name}} is off the map. Calmlane covers {{cities}}.',
+    otherCityTitle: 'That’s in {{destinationCity}}',
+    otherCityMessage: 'Routes stay within one city, and this one starts in {{originCity}}.',
     editStops: 'Edit stops',
     plusTitle: 'Cool is part of Plus',
     showPlus: 'See Plus',

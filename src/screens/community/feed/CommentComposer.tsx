@@ -11,12 +11,15 @@ import { sizes, spacing } from '../../../theme/metrics.ts';
 
 interface Props {
   postId: string;
+  /** Hides the field, unless the rider would lose typed text. */
+  isPostRemoved: boolean;
 }
 
-export function CommentComposer({ postId }: Props): ReactElement {
+export function CommentComposer({ postId, isPostRemoved }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { text, hasText, setText, submit } = useCommentForm(postId);
+  if (isPostRemoved && !hasText) return null;
 
   return (
     <View style={styles.row}>

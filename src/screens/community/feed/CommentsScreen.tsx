@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../../api/api-errors.ts';
-import { usePost } from '../../../api/community/community-queries.ts';
+import { useComments, usePost } from '../../../api/community/community-queries.ts';
 import { SignInPanel } from '../../../components/account/SignInPanel.tsx';
 import { QueryList } from '../../../components/feedback/QueryList.tsx';
 import { StatusPanel } from '../../../components/feedback/StatusPanel.tsx';
@@ -20,16 +20,18 @@ export function CommentsScreen({ route }: StaticScreenProps<{ postId: string }>)
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { postId } = route.params;
+  const { error } = useComments(postId, Boolean(user));
+  const isPostRemoved = hasErrorCode(error, 'POST_NOT_FOUND');
 
   return (
     <Screen
       title={t('community.comments.title')}
       isScrollable={!user}
-      footer={<CommentComposer postId={postId} />}
+      footer={<CommentComposer postId={postId} isPostRemoved={isPostRemoved} />}
     >
-      {user ? (
-        <CommentThread postId={postId} user={user} />
-      ) : (
+      {user && isPostRemoved && <RemovedPost />}
+      {user && !isPostRemoved && <CommentThread postId={postId} user={user} />}
+      {!user && (
         <SignInPanel
           icon="people-outline"
           title={t('community.feed.signedOutTitle')}
@@ -40,23 +42,25 @@ export function CommentsScreen({ route }: StaticScreenProps<{ postId: string }>)
   );
 }
 
-function CommentThread({ postId, user }: { postId: string; user: User }): ReactElement {
+function RemovedPost(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+
+  return (
+    <StatusPanel
+      icon="eye-off-outline"
+      tone="neutral"
+      title={t('community.post.removedTitle')}
+      message={t('errors.POST_NOT_FOUND')}
+      action={{ label: t('community.post.removedAction'), onPress: navigation.goBack }}
+    />
+  );
+}
+
+function CommentThread({ postId, user }: { postId: string; user: User }): ReactElement {
+  const { t } = useTranslation();
   const { data: post } = usePost(postId);
   const { query, comments } = useCommentThread(postId, user);
-
-  if (hasErrorCode(query.error, 'POST_NOT_FOUND')) {
-    return (
-      <StatusPanel
-        icon="eye-off-outline"
-        tone="neutral"
-        title={t('community.post.removedTitle')}
-        message={t('errors.POST_NOT_FOUND')}
-        action={{ label: t('community.post.removedAction'), onPress: navigation.goBack }}
-      />
-    );
-  }
 
   return (
     <QueryList

@@ -11,6 +11,8 @@ import { spacing } from '../../../theme/metrics.ts';
 import { formatDistance } from '../../../utils/format-distance.ts';
 
 const PODIUM_SIZE = 3;
+/** At a higher scale, the rank and the distance leave no room for the name. */
+const MAX_FONT_SCALE = 1.4;
 
 interface Props {
   entry: LeaderboardEntry;
@@ -34,18 +36,31 @@ export function LeaderRow({ entry: { rank, displayName, distanceM }, isOwn }: Pr
         variant="heading"
         color={rank && rank <= PODIUM_SIZE ? 'accent' : 'textSecondary'}
         isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.rank}
       >
         {rank ?? '–'}
       </AppText>
       <Avatar name={displayName} size={36} />
-      <AppText weight={isOwn ? '700' : '500'} numberOfLines={1} style={styles.name}>
+      <AppText
+        weight={isOwn ? '700' : '500'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.name}
+      >
         {name}
       </AppText>
       {rank ? (
-        <AppText weight="700">{distance}</AppText>
+        <AppText weight="700" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {distance}
+        </AppText>
       ) : (
-        <AppText variant="detail" color="textSecondary" style={styles.hint}>
+        <AppText
+          variant="detail"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.hint}
+        >
           {unrankedHint}
         </AppText>
       )}

@@ -36,6 +36,7 @@ interface Props {
 /** Collapsed, it shows the modes and the summary. Expanded, it adds charts and directions. */
 export function RouteSheet({ planner, route, problem, highlight, layout }: Props): ReactElement {
   const appearance = useSheetAppearance();
+  const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const { isExpanded, setIsExpanded } = layout;
   const animatedIndex = useSharedValue(0);
@@ -52,6 +53,8 @@ export function RouteSheet({ planner, route, problem, highlight, layout }: Props
   );
 
   useEffect(() => {
+    // A changing `index` prop would make the sheet write a shared value while it renders.
+    sheetRef.current?.snapToIndex(isExpanded ? 1 : 0);
     if (!isExpanded) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [isExpanded]);
 
@@ -88,8 +91,8 @@ export function RouteSheet({ planner, route, problem, highlight, layout }: Props
   return (
     <BottomSheet
       {...appearance}
+      ref={sheetRef}
       accessible={false}
-      index={isExpanded ? 1 : 0}
       snapPoints={layout.snapPoints}
       animateOnMount={false}
       enableDynamicSizing={false}

@@ -18,6 +18,9 @@ import { formatClockTime, formatDay, formatDuration } from '../../../utils/forma
 import { compareRoutes } from '../wording/compare-routes.ts';
 import { COMPARISON_HEIGHT } from './RouteSkeleton.tsx';
 
+/** At a higher scale, the collapsed sheet has no room for the Details button. */
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.3 };
+
 interface Props {
   planner: Planner;
   route: Route;
@@ -40,17 +43,21 @@ export function RouteSummary({ planner: { draft, plans }, route }: Props): React
     <View aria-busy={plans.isReplanning} style={plans.isReplanning && styles.outdated}>
       <View style={styles.row}>
         <View style={styles.figures}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" {...TEXT_PROPS}>
             {formatDuration(route.durationS)}
-            <AppText variant="title" weight="400" color="textSecondary">
+            <AppText variant="title" weight="400" color="textSecondary" {...TEXT_PROPS}>
               {` · ${formatDistance(route.distanceM, units)}`}
             </AppText>
           </AppText>
           <View style={styles.conditions}>
-            <AppText variant="detail" color="textSecondary">
+            <AppText variant="detail" color="textSecondary" {...TEXT_PROPS}>
               {t(isScheduled ? 'planner.summary.schedule' : 'planner.summary.arrival', times)}
             </AppText>
-            <WeatherLine position={route.polyline[0]} time={isScheduled ? departAt : undefined} />
+            <WeatherLine
+              position={route.polyline[0]}
+              time={isScheduled ? departAt : undefined}
+              {...TEXT_PROPS}
+            />
           </View>
         </View>
         <AppText
@@ -70,6 +77,7 @@ export function RouteSummary({ planner: { draft, plans }, route }: Props): React
         <Notice
           icon={MODE_ICONS[route.mode]}
           {...compareRoutes(route, fastRoute, units)}
+          textProps={TEXT_PROPS}
           style={styles.comparison}
         />
       )}
