@@ -6,6 +6,9 @@ export default defineConfig({
   plugins: [swc.vite()],
   test: {
     include: ['{src,dev,test}/**/*.test.ts'],
+    // Loading Nest anew would take longer than most files' tests. No test replaces a module.
+    isolate: false,
+    restoreMocks: true,
     setupFiles: ['reflect-metadata'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
