@@ -1,7 +1,7 @@
-import type { LineString, Point, Polygon } from 'geojson';
+import type { LineString, Point, Polygon, Position } from 'geojson';
 
 import type { BoundingBox } from '../../../../core/geo/bounding-box.ts';
-import { computeNodeBounds, getPositions, type NodeCoordinates } from '../osm/osm-extract.ts';
+import { computeNodeBounds, type NodeCoordinates } from '../osm/osm-extract.ts';
 
 export type SimpleGeometry = Point | LineString | Polygon;
 
@@ -31,7 +31,7 @@ export function createLineFeature(
     bbox: computeNodeBounds(coordinates, nodeIndexes),
     getGeometry: () => ({
       type: 'LineString',
-      coordinates: getPositions(coordinates, nodeIndexes),
+      coordinates: getTemporaryPositions(coordinates, nodeIndexes),
     }),
   };
 }
@@ -47,7 +47,15 @@ export function createPolygonFeature(
     bbox: computeNodeBounds(coordinates, rings[0]),
     getGeometry: () => ({
       type: 'Polygon',
-      coordinates: rings.map((ring) => getPositions(coordinates, ring)),
+      coordinates: rings.map((ring) => getTemporaryPositions(coordinates, ring)),
     }),
   };
+}
+
+/**
+ * Separate from `getPositions`, whose results are long-lived. V8 therefore allocates them in its
+ * old generation, where the discarded geometry of a city's tiles would take 600 MB.
+ */
+function getTemporaryPositions({ lats, lngs }: NodeCoordinates, nodeIndexes: number[]): Position[] {
+  return nodeIndexes.map((index) => [lngs[index], lats[index]]);
 }
