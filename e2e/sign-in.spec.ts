@@ -12,7 +12,7 @@ test('a guest creates an account and returns to the action that needed it', asyn
   await page.getByRole('button', { name: 'Report hazard' }).click();
 
   await submitEmailAndCode(page, createEmail());
-  await page.getByLabel('Display name').fill('Aino');
+  await page.getByLabel('Display name').fill('Tester');
   await page.getByRole('button', { name: 'Create account' }).click();
 
   await expect(page.getByRole('dialog', { name: 'Report a hazard' })).toBeVisible();

@@ -23,10 +23,11 @@ jest.mock('expo-font', () => ({ isLoaded: () => true }));
 
 beforeEach(() => AsyncStorage.clear());
 
-// The tab view sets its own state from a timer, which no test can wrap in `act`.
+// These library components set their state from a timer, which no test can wrap in `act`.
+const TIMER_COMPONENTS: unknown[] = ['BottomTabView', 'VirtualizedList'];
 const logConsoleError = console.error;
 console.error = (...values: unknown[]) => {
-  const isTabTimerWarning =
-    String(values[0]).includes('not wrapped in act') && values[1] === 'BottomTabView';
-  if (!isTabTimerWarning) logConsoleError(...values);
+  const isTimerWarning =
+    String(values[0]).includes('not wrapped in act') && TIMER_COMPONENTS.includes(values[1]);
+  if (!isTimerWarning) logConsoleError(...values);
 };

@@ -12,7 +12,7 @@ export const accountScenarios: ScreenScenarios = {
     await page.getByRole('button', { name: 'Report hazard' }).click();
     await checkState('sign-in-email', emailField, page.getByText('Sign in to warn other riders'));
 
-    await emailField.fill('aino@');
+    await emailField.fill('tester@');
     await sendButton.click();
     await checkState('sign-in-email-invalid', page.getByText('Enter an email address like'));
 

@@ -1,4 +1,4 @@
-import type { NavigationState } from '@react-navigation/native';
+import type { NavigationHelpers, NavigationState, ParamListBase } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { SyncPrompts } from '../components/sync/SyncPrompts.tsx';
@@ -6,15 +6,16 @@ import { SheetHost } from '../components/ui/SheetHost.tsx';
 
 interface Props {
   state: NavigationState;
+  navigation: NavigationHelpers<ParamListBase>;
   children: ReactNode;
 }
 
 /** Wraps the root stack in the parts that need navigation but belong to no screen. */
-export function renderRootLayout({ state, children }: Props): ReactElement {
+export function renderRootLayout({ state, navigation, children }: Props): ReactElement {
   return (
     <SheetHost>
       {children}
-      <SyncPrompts routeName={state.routes[state.index].name} />
+      <SyncPrompts routeName={state.routes[state.index].name} navigation={navigation} />
     </SheetHost>
   );
 }

@@ -145,13 +145,13 @@ describe('an address without an account', () => {
     const code = await receiveCode(NEW_EMAIL);
     await signIn(code, NEW_EMAIL);
 
-    const { body } = await createAccount(code, ' Aino ').expect(201);
+    const { body } = await createAccount(code, ' Tester ').expect(201);
 
-    expect(body.user).toMatchObject({ email: NEW_EMAIL, displayName: 'Aino', role: 'rider' });
+    expect(body.user).toMatchObject({ email: NEW_EMAIL, displayName: 'Tester', role: 'rider' });
   });
 
   it('cannot create one without a code', async () => {
-    await createAccount('123456', 'Aino').expect(401);
+    await createAccount('123456', 'Tester').expect(401);
   });
 
   it.each(['  Al  ', 'x'.repeat(31)])('cannot take the display name %j', async (displayName) => {

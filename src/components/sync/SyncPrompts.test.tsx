@@ -3,10 +3,20 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_POSITION } from '../../../test/fakes/fake-location.ts';
 import { pressAndFlush } from '../../../test/press-and-flush.ts';
 import { renderApp } from '../../../test/render-app.tsx';
+import { storedSession } from '../../services/session/stored-session.ts';
 
 describe('SyncPrompts', () => {
+  it('opens sign-in at launch when the session expired before the first render', async () => {
+    const expiredAccount = { id: 'rider', email: 'rider@example.com', isPromptPending: true };
+    await storedSession.write({ expiredAccount });
+
+    await renderApp();
+
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  });
+
   it('opens sign-in after a 401, but only once the ride has ended', async () => {
-    const { runtime, server } = await renderApp({ user: { email: 'aino@example.com' } });
+    const { runtime, server } = await renderApp({ user: { email: 'tester@example.com' } });
     await act(() => runtime.ride.startRide());
     server.accounts.usersByToken.clear();
     await act(() => runtime.session.refreshUser());
@@ -14,7 +24,7 @@ describe('SyncPrompts', () => {
 
     await act(() => runtime.ride.endRide());
 
-    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('aino@example.com');
+    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('tester@example.com');
   });
 
   it("raises a guest's vote only once the ride has ended", async () => {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import type { NavigationHelpers, ParamListBase } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +11,13 @@ import { RefusedWritesSheet } from './RefusedWritesSheet.tsx';
 interface Props {
   /** The name of the topmost screen. */
   routeName: string;
+  /** The root stack's own. `useNavigation` returns the container's, which is not ready at mount. */
+  navigation: NavigationHelpers<ParamListBase>;
 }
 
 /** Raises whatever keeps the rider's writes from syncing, but never during a ride. */
-export function SyncPrompts({ routeName }: Props): ReactElement {
+export function SyncPrompts({ routeName, navigation }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isRiding = useAppSelector(selectIsRiding) || routeName === 'Navigation';
   const isSuppressed = isRiding || routeName === 'SignIn';

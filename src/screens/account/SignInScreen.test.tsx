@@ -4,7 +4,7 @@ import { pressAndFlush } from '../../../test/press-and-flush.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import type { TestRuntime } from '../../../test/test-runtime.ts';
 
-const EMAIL = 'aino@example.com';
+const EMAIL = 'tester@example.com';
 
 const renderSignIn = () => renderApp({ route: { name: 'SignIn' } });
 
@@ -27,7 +27,7 @@ describe('SignInScreen', () => {
     const app = await renderSignIn();
     app.server.accounts.createSession({ email: EMAIL });
 
-    await submitEmail(' Aino@Example.com ');
+    await submitEmail(' Tester@Example.com ');
     await enterCode(app, (code) => `${code.slice(0, 3)} ${code.slice(3)} `);
 
     await waitForUser(app, { email: EMAIL });
@@ -38,10 +38,10 @@ describe('SignInScreen', () => {
     await submitEmail();
     await enterCode(app);
 
-    fireEvent.changeText(await screen.findByLabelText('Display name'), 'Aino');
+    fireEvent.changeText(await screen.findByLabelText('Display name'), 'Tester');
     await pressAndFlush('Create account');
 
-    await waitForUser(app, { displayName: 'Aino' });
+    await waitForUser(app, { displayName: 'Tester' });
   });
 
   it('says to try again when the email cannot be sent', async () => {

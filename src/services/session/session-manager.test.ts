@@ -4,9 +4,9 @@ import { waitFor } from '@testing-library/react-native';
 import { restartApp, startTestRuntime, type TestRuntime } from '../../../test/test-runtime.ts';
 import { ACTIVITY_KEYS } from '../../api/activity-keys.ts';
 
-const EMAIL = 'aino@example.com';
+const EMAIL = 'tester@example.com';
 
-const startSignedIn = () => startTestRuntime({ user: { id: 'aino', email: EMAIL } });
+const startSignedIn = () => startTestRuntime({ user: { id: 'tester', email: EMAIL } });
 const getUser = ({ runtime }: TestRuntime) => runtime.store.getState().session.user;
 
 async function expireSession({ runtime, server }: TestRuntime) {
@@ -81,7 +81,7 @@ describe('signing out', () => {
 
   it('is not undone by a late response', async () => {
     const app = await startSignedIn();
-    const lateUser = app.server.accounts.createSession({ id: 'aino' }).user;
+    const lateUser = app.server.accounts.createSession({ id: 'tester' }).user;
 
     await app.runtime.session.signOut();
     app.runtime.session.updateUser(lateUser);
@@ -111,7 +111,7 @@ describe("an account's cached data", () => {
 
   it.each([
     ['cleared when another rider', 'other', undefined],
-    ['kept when the same rider', 'aino', 'data'],
+    ['kept when the same rider', 'tester', 'data'],
   ])('is %s signs in after a 401', async (_, id, expectedData) => {
     const app = await startSignedIn();
     app.runtime.queryClient.setQueryData(['private'], 'data');
