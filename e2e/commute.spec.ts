@@ -1,5 +1,6 @@
+import { getButton } from './support/get-button.ts';
 import { openApp } from './support/open-app.ts';
-import { addStop, getButton, pickPlace } from './support/plan-route.ts';
+import { addStop, pickPlace } from './support/plan-route.ts';
 import { recordSpeech, rideToDestination, startRide } from './support/ride.ts';
 import { expect, test } from './support/test.ts';
 

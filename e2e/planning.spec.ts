@@ -1,5 +1,6 @@
+import { getButton } from './support/get-button.ts';
 import { openApp } from './support/open-app.ts';
-import { getButton, planRouteTo } from './support/plan-route.ts';
+import { planRouteTo } from './support/plan-route.ts';
 import { presetSimulator } from './support/simulator.ts';
 import { expect, test } from './support/test.ts';
 

@@ -1,8 +1,8 @@
 import { createAccount, submitEmailAndCode } from './support/accounts.ts';
+import { getButton } from './support/get-button.ts';
 import { expect, test } from './support/test.ts';
 import {
   createSampleTrack,
-  getButton,
   getTripRow,
   openAppOnTab,
   openTab,

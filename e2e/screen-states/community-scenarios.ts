@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount } from '../support/accounts.ts';
+import { getButton } from '../support/get-button.ts';
 import { setSimulator } from '../support/simulator.ts';
-import { getButton, openAppOnTab, openTab, shareTrip } from '../support/trips.ts';
+import { openAppOnTab, openTab, shareTrip } from '../support/trips.ts';
 import { checkRequestStates } from './check-request-states.ts';
 import type { ScreenScenarios } from './screen-scenario.ts';
 

@@ -1,5 +1,6 @@
+import { getButton } from '../support/get-button.ts';
 import { openApp } from '../support/open-app.ts';
-import { getButton, longPressMap, pickPlace } from '../support/plan-route.ts';
+import { longPressMap, pickPlace } from '../support/plan-route.ts';
 import { presetSimulator, setSimulator } from '../support/simulator.ts';
 import type { ScreenScenarios } from './screen-scenario.ts';
 

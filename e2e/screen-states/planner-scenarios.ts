@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { Route } from '../../core/routing/route.ts';
+import { getButton } from '../support/get-button.ts';
 import { openApp } from '../support/open-app.ts';
-import { addStop, getButton, longPressMap, planRouteTo } from '../support/plan-route.ts';
+import { addStop, longPressMap, planRouteTo } from '../support/plan-route.ts';
 import type { ScreenScenarios } from './screen-scenario.ts';
 
 const ROUTES_URL = '**/v1/routes';

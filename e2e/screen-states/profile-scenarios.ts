@@ -1,5 +1,6 @@
 import { createAccount, signInAs } from '../support/accounts.ts';
-import { getButton, openAppOnTab } from '../support/trips.ts';
+import { getButton } from '../support/get-button.ts';
+import { openAppOnTab } from '../support/trips.ts';
 import { checkRequestStates } from './check-request-states.ts';
 import type { ScreenScenarios } from './screen-scenario.ts';
 

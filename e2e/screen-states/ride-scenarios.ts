@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from '../support/get-button.ts';
 import { openApp } from '../support/open-app.ts';
 import { planRouteTo } from '../support/plan-route.ts';
 import {

@@ -1,8 +1,8 @@
 import { createAccount, signInAs, submitEmailAndCode } from '../support/accounts.ts';
+import { getButton } from '../support/get-button.ts';
 import { setSimulator } from '../support/simulator.ts';
 import {
   createSampleTrack,
-  getButton,
   getTripRow,
   openAppOnTab,
   openTab,

@@ -1,8 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './get-button.ts';
 
 /** Types `query` into the open place search and picks the best match. */
 export async function pickPlace(page: Page, query: string): Promise<void> {

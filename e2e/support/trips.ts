@@ -8,6 +8,7 @@ import { createTimedTrack } from '../../core/testing/timed-tracks.ts';
 import type { TrackPoint } from '../../core/track/track-point.ts';
 import { filterTrack } from '../../core/track/track-recorder.ts';
 import { storeSession, type Account } from './accounts.ts';
+import { getButton } from './get-button.ts';
 import { openApp } from './open-app.ts';
 import { presetSimulator, setSimulator } from './simulator.ts';
 import { expect } from './test.ts';
@@ -60,10 +61,6 @@ export async function openAppOnTab(page: Page, name: string, account?: Account):
 
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name, exact: true }).click();
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function getTripRow(page: Page): Locator {
