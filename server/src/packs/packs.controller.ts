@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 
 import { Controller, Get, HttpStatus, Logger, Param, Req, Res } from '@nestjs/common';
 import { ApiHeader, ApiOkResponse, ApiPartialContentResponse, ApiProduces } from '@nestjs/swagger';
+import { SkipThrottle } from '@nestjs/throttler';
 import type { Request, Response } from 'express';
 
 import { Public } from '../auth/auth.decorators.ts';
@@ -25,6 +26,8 @@ export class PacksController {
   }
 
   /** Sends one immutable version of a pack, or one byte range of it. */
+  // A download sends no client id, so only the limit per IP address applies.
+  @SkipThrottle({ default: true })
   @Get(':id/versions/:md5')
   @ApiHeader({ name: 'Range', required: false, example: 'bytes=0-1048575' })
   @ApiProduces(PACK_CONTENT_TYPE)
