@@ -15,9 +15,6 @@ import type { ScreenScenarios } from './screen-scenario.ts';
 
 const BUSY_STRETCH_M = 250;
 
-const getButton = (page: Page, name: string): Locator =>
-  page.getByRole('button', { name, exact: true });
-
 async function rideUntilVisible(page: Page, locator: Locator, speedFactor = 8): Promise<void> {
   await setSimulator(page, { speedFactor });
   await locator.waitFor();
