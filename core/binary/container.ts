@@ -21,7 +21,7 @@ export interface ContainerFormat {
 }
 
 /** Named typed arrays with JSON metadata. */
-export interface Container<Metadata, Arrays> {
+interface Container<Metadata, Arrays> {
   metadata: Metadata;
   arrays: Arrays;
 }

@@ -14,7 +14,7 @@ export interface PoiCluster extends LatLng {
 }
 
 /** Each POI is either one of `items` or counted in one of `clusters`. */
-export interface PoiSummary<Item extends Poi = Poi> {
+interface PoiSummary<Item extends Poi = Poi> {
   items: Item[];
   clusters: PoiCluster[];
 }

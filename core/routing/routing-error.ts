@@ -1,4 +1,4 @@
-export type RoutingErrorCode = 'NO_ROUTE' | 'NO_PAVED_ROUTE' | 'OUTSIDE_COVERAGE';
+type RoutingErrorCode = 'NO_ROUTE' | 'NO_PAVED_ROUTE' | 'OUTSIDE_COVERAGE';
 
 /** A valid request for which no route exists. */
 export class RoutingError extends Error {

@@ -14,7 +14,7 @@ export interface TimeRange {
   endTime: number;
 }
 
-export interface TrackInterval extends TimeRange {
+interface TrackInterval extends TimeRange {
   startM: number;
   endM: number;
   isMotorSpeed: boolean;

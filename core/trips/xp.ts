@@ -3,7 +3,7 @@ const METERS_PER_XP = 100;
 /** Level n lasts for n times this much XP. */
 const LEVEL_STEP_XP = 100;
 
-export interface LevelProgress {
+interface LevelProgress {
   level: number;
   /** XP that the next level still needs. */
   remainingXp: number;

@@ -31,7 +31,7 @@ export async function createSampleTrack(
 }
 
 /** Uploads a ride of an hour ago and returns its id. */
-export async function uploadTrip(account: Account, distanceM = 3000): Promise<string> {
+async function uploadTrip(account: Account, distanceM = 3000): Promise<string> {
   const id = randomUUID();
   const track = await createSampleTrack(account, distanceM, Date.now() - 3_600_000);
   await account.request('PUT', `/v1/trips/${id}`, {

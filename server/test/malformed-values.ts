@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export interface Schema {
+interface Schema {
   $ref?: string;
   allOf?: Schema[];
   type?: string;

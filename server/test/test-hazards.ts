@@ -13,7 +13,7 @@ import type { TestRider, TestServer } from './test-server.ts';
 export const WORLD_BOX = '-180,-90,180,90';
 export const POTHOLE = { type: 'pothole', lat: 60.17, lng: 24.94 };
 
-export interface TestStream {
+interface TestStream {
   hazards: HazardDto[];
   closed: Promise<unknown>;
 }

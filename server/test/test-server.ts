@@ -16,7 +16,7 @@ import type { UserDto } from '../src/users/dto/user.dto.ts';
 import { UsersRepository } from '../src/users/users.repository.ts';
 import { createTestDatabase, dropTestDatabase } from './test-database.ts';
 
-export interface TestServerOptions {
+interface TestServerOptions {
   /** A function is evaluated at start, after the test file's earlier `beforeAll` hooks. */
   environment?: Environment | (() => Environment);
   hasSampleRegion?: boolean;

@@ -9,7 +9,7 @@ const MODELS_BY_PATH = new Map<string, typeof modelForecast>([
   [AIR_QUALITY_ENDPOINT.path, modelAirQuality],
 ]);
 
-export interface FeedServer {
+interface FeedServer {
   /** The variables that point the application at this server. */
   environment: Environment;
   close: () => Promise<void>;

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 import { normalizeEmail } from '../../../core/accounts/sign-in.ts';
 
-export interface ReceivedMessage {
+interface ReceivedMessage {
   to: string;
   subject: string;
   text: string;

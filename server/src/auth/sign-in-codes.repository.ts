@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database.ts';
 
-export interface UsableCode {
+interface UsableCode {
   id: string;
   codeHash: Buffer;
   failureCount: number;

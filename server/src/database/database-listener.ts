@@ -6,7 +6,7 @@ import { connectClient } from './connect-client.ts';
 
 const RECONNECT_DELAY_MS = 1000;
 
-export interface ChannelSubscriber {
+interface ChannelSubscriber {
   onNotification: (payload: string) => void | Promise<void>;
   /** Called after a lost connection is restored. Notifications sent in between are lost. */
   onReconnect: () => void | Promise<void>;

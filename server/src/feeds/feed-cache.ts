@@ -6,7 +6,7 @@ const TIMEOUT_MS = 4_000;
 const RETRY_DELAY_MS = 30_000;
 const MAX_ENTRY_COUNT = 1_000;
 
-export interface FeedReading<Value> {
+interface FeedReading<Value> {
   value: Value;
   fetchedAt: Date;
 }

@@ -21,7 +21,7 @@ export interface NewTrip extends Omit<TripDto, 'countedDistanceM' | 'climbM' | '
   streetKeys: string[];
 }
 
-export interface OverlappingTrip extends TimeRange {
+interface OverlappingTrip extends TimeRange {
   id: string;
   isEarlierUpload: boolean;
 }

@@ -1,7 +1,7 @@
 import type { Direction } from '../tags/direction.ts';
 
 /** A node is an extract's node index, or a number beyond them for a node that the import adds. */
-export interface Edge {
+interface Edge {
   fromNode: number;
   toNode: number;
 }

@@ -2,7 +2,7 @@ import type { LatLng } from '../../../../core/geo/lat-lng.ts';
 import { computeCenter, type OsmExtract } from './osm-extract.ts';
 import type { OsmTags } from './osm-tags.ts';
 
-export interface PointFeature extends LatLng {
+interface PointFeature extends LatLng {
   /** The element's type and id, such as `n123`, `w45` or `r6`. */
   id: string;
   tags: OsmTags;

@@ -15,7 +15,7 @@ interface WayPiece<Description> {
   bearing: number;
 }
 
-export interface NearbyWay<Description> {
+interface NearbyWay<Description> {
   way: Description;
   distanceM: number;
   isParallel: boolean;

@@ -4,7 +4,7 @@ import { listCyclewayValues } from './cycle-facility.ts';
 import { getOnewayDirection, parseOneway, reverseDirection, type Direction } from './direction.ts';
 import { getRoadClass, isCycleStreet } from './road-class.ts';
 
-export type Access = 'ride' | 'push' | 'closed';
+type Access = 'ride' | 'push' | 'closed';
 
 const ALLOWING_VALUES = ['yes', 'designated', 'official', 'permissive', 'destination'];
 const DENYING_VALUES = [

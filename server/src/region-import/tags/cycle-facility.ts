@@ -9,7 +9,7 @@ import {
 } from './direction.ts';
 
 /** A `track` is separated from the carriageway; a `lane` is painted on it. */
-export type CycleFacility = 'track' | 'lane';
+type CycleFacility = 'track' | 'lane';
 
 const SIDES = ['left', 'right'] as const;
 

@@ -3,7 +3,7 @@ import type { Country } from './country.ts';
 import { getOnewayDirection, type Direction } from './direction.ts';
 import { getRoadClass, isThroughRoad } from './road-class.ts';
 
-export interface TrafficValue {
+interface TrafficValue {
   value: number;
   /** True when the map has no usable value and a default applies. */
   isAssumed: boolean;

@@ -10,7 +10,7 @@ import { matchRide, type GraphFinder, type RideSample } from './match-ride.ts';
 /** A ride with less of its cycled distance on known streets has no score and no climb. */
 const MIN_MATCHED_FRACTION = 0.5;
 
-export interface TrackAnalysis extends Pick<TripDto, 'safetyScore' | 'stretches' | 'elevation'> {
+interface TrackAnalysis extends Pick<TripDto, 'safetyScore' | 'stretches' | 'elevation'> {
   streets: MatchedStreet[];
 }
 
