@@ -4,8 +4,9 @@ import { getCalendars } from 'expo-localization';
 import { measureTrack } from '../../../core/track/measure-track.ts';
 import { ACTIVITY_KEYS, getTripKey, invalidateActivity } from '../../api/activity-keys.ts';
 import { readData, type Schemas } from '../../api/api-client.ts';
+import { hasErrorCode } from '../../api/api-errors.ts';
 import { mapPages } from '../../api/paging.ts';
-import { TRIP_WRITE } from '../../api/trips/trip-write.ts';
+import { TRIP_DELETION_WRITE, TRIP_WRITE } from '../../api/trips/trip-write.ts';
 import type { Trip, TripBasics, TripOverview } from '../../api/trips/trip.ts';
 import { filterWrites, type QueuedWrite } from '../../api/write-queue/queued-write.ts';
 import type { WriteQueue } from '../../api/write-queue/write-queue.ts';
@@ -29,6 +30,9 @@ export class TripLibrary {
       send: ({ payload }) => this.uploadTrip(payload.id),
       discard: ({ payload }) => dependencies.services.files.remove(getUploadPath(payload.id)),
     });
+    dependencies.writeQueue.register(TRIP_DELETION_WRITE, {
+      send: ({ payload }) => this.deleteFromServer(payload.id),
+    });
   }
 
   /** Resolves once the trip is stored on the phone. Saving an id twice queues it once. */
@@ -46,11 +50,21 @@ export class TripLibrary {
   }
 
   async deleteTrip(id: string): Promise<void> {
-    const { api, writeQueue } = this.dependencies;
+    const { writeQueue } = this.dependencies;
     const write = this.findWrite(id);
-    if (write) return writeQueue.discard(write);
+    if (!write) return this.deleteFromServer(id);
 
-    await api.DELETE('/v1/trips/{id}', { params: { path: { id } } });
+    await writeQueue.discard(write);
+    // Unless the trip is a guest's, its upload may be under way or may have lost its response.
+    if (write.ownerId) await writeQueue.enqueue(TRIP_DELETION_WRITE, { id });
+  }
+
+  private async deleteFromServer(id: string): Promise<void> {
+    try {
+      await this.dependencies.api.DELETE('/v1/trips/{id}', { params: { path: { id } } });
+    } catch (error) {
+      if (!hasErrorCode(error, 'TRIP_NOT_FOUND')) throw error;
+    }
     this.updateCachedList((trips) => trips.filter((trip) => trip.id !== id));
   }
 
@@ -61,12 +75,9 @@ export class TripLibrary {
     if (!body) return;
 
     const trip = await readData(api.PUT('/v1/trips/{id}', { params: { path: { id } }, body }));
-    const wasDeletedDuringUpload = (await services.files.getSize(getUploadPath(id))) === undefined;
-    if (wasDeletedDuringUpload) return this.deleteTrip(id);
-
     await services.files.remove(getUploadPath(id));
     await queryClient.cancelQueries({ queryKey: getTripKey(id) });
-    // After a sign-out during the upload, the cache belongs to someone else.
+    // During the upload, the rider may have deleted the trip or signed out.
     if (this.findWrite(id)) this.cacheTrip(trip);
   }
 

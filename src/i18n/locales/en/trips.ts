@@ -1,4 +1,5 @@
 export const trips = {
+  queuedDeletion: 'Deleting a trip',
   titles: {
     morning: 'Morning ride',
     afternoon: 'Afternoon ride',
