@@ -4,7 +4,9 @@ body {
   max-width: 430px;
 }
 
-#root {
+/* A browser scrolls even a hidden overflow to a focused field, which would displace a sheet. */
+#root,
+[role='dialog'][aria-label] > div {
   overflow: clip;
 }
 
