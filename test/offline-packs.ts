@@ -1,6 +1,6 @@
 import { selectDownloads } from '../src/store/packs/packs-slice.ts';
 import type { Pack } from '../src/store/packs/pack.ts';
-import { startTestRuntime, type TestRuntime } from './test-runtime.ts';
+import type { TestRuntime } from './test-runtime.ts';
 
 /** Resolves when every download is ready or has failed, and the state is saved. */
 export async function waitForDownloads({ runtime }: TestRuntime): Promise<void> {
@@ -13,10 +13,4 @@ export async function waitForDownloads({ runtime }: TestRuntime): Promise<void> 
 export async function downloadPacks(app: TestRuntime, ...packs: Pack[]): Promise<void> {
   for (const pack of packs) await app.runtime.packs.queuePack(pack);
   await waitForDownloads(app);
-}
-
-/** Stops `app` as if it were killed, and starts it again with the same files and connectivity. */
-export function restartApp({ runtime, server, services }: TestRuntime): Promise<TestRuntime> {
-  runtime.stop();
-  return startTestRuntime({ server, services });
 }

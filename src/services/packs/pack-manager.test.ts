@@ -1,7 +1,7 @@
 import { createGridRequest } from '../../../core/testing/street-networks.ts';
 import { createTestPack } from '../../../core/testing/test-packs.ts';
-import { downloadPacks, restartApp, waitForDownloads } from '../../../test/offline-packs.ts';
-import { startTestRuntime, type TestRuntime } from '../../../test/test-runtime.ts';
+import { downloadPacks, waitForDownloads } from '../../../test/offline-packs.ts';
+import { restartApp, startTestRuntime, type TestRuntime } from '../../../test/test-runtime.ts';
 import type { Pack } from '../../store/packs/pack.ts';
 import { getPackPath } from './pack-files.ts';
 
